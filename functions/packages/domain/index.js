@@ -1,0 +1,6 @@
+export * from './backoff.js'
+export * from './durations.js'
+export * from './plans.js'
+export * from './stations/index.js'
+export * from './timing.js'
+export * from './transmit/index.js'
