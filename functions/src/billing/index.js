@@ -1,0 +1,6 @@
+export function createPurchaseVerifiers() {
+  return {}
+}
+export function redeemPurchase() {
+  return {}
+}

@@ -1,0 +1,6 @@
+export function createOutboxFunctions() {
+  return {}
+}
+export function applyAcks() {
+  return {}
+}
