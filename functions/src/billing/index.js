@@ -1,6 +1,2 @@
-export function createPurchaseVerifiers() {
-  return {}
-}
-export function redeemPurchase() {
-  return {}
-}
+export { createPurchaseVerifiers } from './purchaseVerifiers.js'
+export { redeemPurchase } from './redeemPurchase.js'
