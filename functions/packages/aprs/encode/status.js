@@ -1,0 +1,6 @@
+import { assertText } from './fields.js'
+
+export function encodeStatus({ text }) {
+  assertText('text', text)
+  return `>${text}`
+}
