@@ -1,0 +1,3 @@
+import { renderSymbols } from './assets/renderSymbols.mjs'
+
+await renderSymbols()
