@@ -1,1 +1,8 @@
-export {}
+export * from './cellGrid.js'
+export * from './duplicateFilter.js'
+export * from './geohashPrefixes.js'
+export * from './heartbeat.js'
+export * from './mergePacket.js'
+export * from './station.js'
+export * from './stationDocument.js'
+export * from './stationKeys.js'
