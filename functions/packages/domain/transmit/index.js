@@ -1,1 +1,5 @@
-export {}
+export * from './delivery.js'
+export * from './fieldSchemas.js'
+export * from './outboxItem.js'
+export * from './retrySchedule.js'
+export * from './transmitPermission.js'
