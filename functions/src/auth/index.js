@@ -1,3 +1,7 @@
-export function createAuthFunctions() {
-  return {}
+import { onCall } from 'firebase-functions/https'
+
+import { createAuthToken } from './createAuthToken.js'
+
+export function createAuthFunctions({ purchaseVerifiers }) {
+  return { createAuthToken: onCall(request => createAuthToken(request.data, purchaseVerifiers)) }
 }

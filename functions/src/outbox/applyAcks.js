@@ -1,0 +1,36 @@
+import { buildAnsweredDelivery } from '@widepath/domain'
+
+import { fetchItemsByAckKeys, updateItems } from './outboxDocuments.js'
+
+// Limit of the Firestore `in` operator.
+const MAX_KEYS_PER_QUERY = 30
+
+export function buildAckKey({ stationId, peer, msgNo }) {
+  return `${stationId}>${peer}{${msgNo}`
+}
+
+function getAnsweredKey(ack) {
+  return buildAckKey({ stationId: ack.addressee, peer: ack.sender, msgNo: ack.msgNo })
+}
+
+/** Message numbers repeat, for example after a reinstallation. An ack answers the latest message with its number. */
+function selectLatestItems(items) {
+  const oldestFirst = items.toSorted((first, second) => first.createdAt - second.createdAt)
+  return [...new Map(oldestFirst.map(item => [item.ackKey, item])).values()]
+}
+
+async function applyAckBatch(acks) {
+  const items = await fetchItemsByAckKeys([...new Set(acks.map(getAnsweredKey))])
+  const acceptedKeys = new Set(acks.filter(ack => !ack.isRejection).map(getAnsweredKey))
+
+  await updateItems(selectLatestItems(items), item =>
+    item.status === 'acked' ? null : buildAnsweredDelivery({ isRejection: !acceptedKeys.has(item.ackKey) })
+  )
+}
+
+/** Marks the messages that `acks` answer as acked or rejected, which ends their retries. A late ack also counts. */
+export async function applyAcks(acks) {
+  for (let startIndex = 0; startIndex < acks.length; startIndex += MAX_KEYS_PER_QUERY) {
+    await applyAckBatch(acks.slice(startIndex, startIndex + MAX_KEYS_PER_QUERY))
+  }
+}
