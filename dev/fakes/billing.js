@@ -1,0 +1,77 @@
+import { buildFakePurchaseReceipt, parseFakePurchaseToken } from './purchaseReceipts'
+
+const PLANS = [
+  { id: 'monthly', displayPrice: '$2.99', price: 2.99, currencyCode: 'USD' },
+  { id: 'yearly', displayPrice: '$19.99', price: 19.99, currencyCode: 'USD' }
+]
+
+function createBillingError(code) {
+  return Object.assign(new Error(`store request failed: ${code}`), { code })
+}
+
+export function createFakeBilling({ plans = PLANS } = {}) {
+  const subscribers = new Set()
+  let entitlement = null
+  let pendingPlan = null
+  let purchaseOutcome = 'purchased'
+  let failureCode = null
+
+  function requireStore() {
+    if (failureCode) throw createBillingError(failureCode)
+  }
+
+  function buildEntitlement({ plan = 'yearly', expiresAt }) {
+    return { plan, purchaseReceipt: buildFakePurchaseReceipt({ plan, expiresAt }) }
+  }
+
+  function setEntitlement(nextEntitlement) {
+    entitlement = nextEntitlement
+    subscribers.forEach(onChange => onChange())
+  }
+
+  async function getEntitlement() {
+    requireStore()
+    const isExpired = parseFakePurchaseToken(entitlement?.purchaseReceipt.token)?.expiresAt <= Date.now()
+    return isExpired ? null : entitlement
+  }
+
+  return {
+    subscriptionsUrl: 'https://store.example/subscriptions',
+    getEntitlement,
+    restore: getEntitlement,
+
+    async getPlans() {
+      requireStore()
+      return plans
+    },
+
+    async purchase(plan) {
+      requireStore()
+      if (purchaseOutcome === 'pending') pendingPlan = plan
+      if (purchaseOutcome !== 'purchased') throw createBillingError(purchaseOutcome)
+      entitlement = buildEntitlement({ plan })
+      return entitlement
+    },
+
+    subscribe(onChange) {
+      subscribers.add(onChange)
+      return () => subscribers.delete(onChange)
+    },
+
+    /** Sets the result of later purchases: 'purchased', 'cancelled', 'pending' or 'failed'. */
+    setPurchaseOutcome(outcome) {
+      purchaseOutcome = outcome
+    },
+
+    /** Makes every request reject with `code` ('offline' or 'unavailable'), until it is set to null. */
+    setFailure(code) {
+      failureCode = code
+    },
+
+    setEntitlement,
+    /** Starts or renews a subscription outside the app. */
+    startSubscription: (options = {}) => setEntitlement(buildEntitlement(options)),
+    approvePendingPurchase: () => setEntitlement(buildEntitlement({ plan: pendingPlan })),
+    expireSubscription: () => setEntitlement(null)
+  }
+}

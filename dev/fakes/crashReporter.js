@@ -1,0 +1,18 @@
+export function createFakeCrashReporter() {
+  const reportsById = new Map()
+  let failureCode = null
+
+  return {
+    async sendReport(report) {
+      if (failureCode) throw Object.assign(new Error(`sendReport failed: ${failureCode}`), { code: failureCode })
+      reportsById.set(report.id, report)
+    },
+
+    getReports: () => [...reportsById.values()],
+
+    /** Makes `sendReport` reject with `code`, until it is set to null. */
+    setFailure(code) {
+      failureCode = code
+    }
+  }
+}
