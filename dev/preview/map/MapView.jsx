@@ -1,0 +1,93 @@
+import { useContext, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Attribution } from './Attribution'
+import { buildBasemapLayers } from './basemapStyle'
+import { MapContext } from './mapContext'
+import { buildMapState, dispatchPress, getVisibleBounds } from './mapEvents'
+import { useMapEvent } from './useMapEvent'
+import { useMapInstance } from './useMapInstance'
+
+const BASEMAP_LOAD_EVENT = 'basemapload'
+
+function Basemap({ styleURL, styleJSON }) {
+  const { map } = useContext(MapContext)
+
+  useLayoutEffect(() => {
+    const layers = buildBasemapLayers({ styleURL, styleJSON })
+    const [lowestAppLayerId] = map.getLayersOrder()
+    layers.forEach(layer => map.addLayer(layer, lowestAppLayerId))
+    return () => layers.forEach(layer => map.removeLayer(layer.id))
+  }, [map, styleURL, styleJSON])
+
+  useEffect(() => {
+    map.fire(BASEMAP_LOAD_EVENT)
+  }, [map, styleURL, styleJSON])
+
+  return null
+}
+
+function setHandlersEnabled(handlers, isEnabled) {
+  handlers.forEach(handler => (isEnabled ? handler.enable() : handler.disable()))
+}
+
+function Gestures({ scrollEnabled = true, zoomEnabled = true, rotateEnabled = true, pitchEnabled = true }) {
+  const { map } = useContext(MapContext)
+
+  useEffect(() => {
+    setHandlersEnabled([map.dragPan, map.keyboard], scrollEnabled)
+    setHandlersEnabled([map.scrollZoom, map.doubleClickZoom, map.boxZoom, map.touchZoomRotate], zoomEnabled)
+    setHandlersEnabled([map.dragRotate], rotateEnabled)
+    setHandlersEnabled([map.touchPitch], pitchEnabled)
+  }, [map, scrollEnabled, zoomEnabled, rotateEnabled, pitchEnabled])
+
+  return null
+}
+
+function Callbacks(props) {
+  const mapView = useContext(MapContext)
+
+  useMapEvent(BASEMAP_LOAD_EVENT, () => props.onDidFinishLoadingStyle?.())
+  useMapEvent('load', () => props.onDidFinishLoadingMap?.())
+  useMapEvent('move', event => props.onCameraChanged?.(buildMapState(event)))
+  useMapEvent('idle', event => props.onMapIdle?.(buildMapState(event)))
+  useMapEvent('click', event => dispatchPress(mapView, event, props.onPress))
+  useMapEvent('error', ({ error }) => {
+    console.error(`Map error: ${error.message}`)
+    props.onMapLoadingError?.()
+  })
+
+  return null
+}
+
+export function MapView({ ref, style, testID, accessibilityLabel, pointerEvents, onLayout, children, ...props }) {
+  const containerRef = useRef(null)
+  const mapView = useMapInstance(containerRef)
+
+  useImperativeHandle(ref, () => mapView && { getVisibleBounds: async () => getVisibleBounds(mapView.map) }, [mapView])
+
+  return (
+    <View
+      style={[styles.root, { pointerEvents }, style]}
+      testID={testID}
+      aria-label={accessibilityLabel}
+      onLayout={onLayout}
+    >
+      <View ref={containerRef} style={[StyleSheet.absoluteFill, styles.container]} />
+      <Attribution {...props} />
+      {mapView && (
+        <MapContext value={mapView}>
+          <Callbacks {...props} />
+          <Gestures {...props} />
+          <Basemap {...props} />
+          {children}
+        </MapContext>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { overflow: 'hidden' },
+  container: { touchAction: 'none' }
+})

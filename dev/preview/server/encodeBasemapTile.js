@@ -1,0 +1,22 @@
+import { GeoJSONVT } from '@maplibre/geojson-vt'
+import { fromGeojsonVt } from '@maplibre/vt-pbf'
+
+import { loadBasemapFeatures } from './loadBasemapFeatures.js'
+
+const INDEX_OPTIONS = { indexMaxZoom: 0 }
+const TILE_OPTIONS = { version: 2, extent: 4096 }
+
+let layerIndexes = null
+
+function buildLayerIndexes() {
+  return Object.entries(loadBasemapFeatures()).map(([name, geoJson]) => [name, new GeoJSONVT(geoJson, INDEX_OPTIONS)])
+}
+
+/** Returns one vector tile of the offline basemap. */
+export function encodeBasemapTile({ zoom, column, row }) {
+  layerIndexes ??= buildLayerIndexes()
+  const layerTiles = layerIndexes
+    .map(([name, index]) => [name, index.getTile(zoom, column, row)])
+    .filter(([, tile]) => tile !== null)
+  return fromGeojsonVt(Object.fromEntries(layerTiles), TILE_OPTIONS)
+}
