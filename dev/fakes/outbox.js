@@ -17,7 +17,8 @@ export function createFakeOutbox() {
 
   function notifySubscribers(itemId) {
     for (const subscription of [...subscriptions]) {
-      if (subscription.itemId === itemId) subscription.onChange(deliveries.get(itemId) ?? null)
+      if (subscription.itemId === itemId)
+        subscription.onChange({ delivery: deliveries.get(itemId) ?? null, isFromCache: false })
     }
   }
 
