@@ -1,0 +1,3 @@
+export function createDeviceError(code, message) {
+  return Object.assign(new Error(message), { code })
+}
