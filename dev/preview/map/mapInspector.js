@@ -41,6 +41,12 @@ export const mapInspector = {
       }))
   },
 
+  findRenderedFeature(expectedProperties) {
+    return mapInspector
+      .getRenderedFeatures()
+      .find(({ properties }) => Object.entries(expectedProperties).every(([name, value]) => properties[name] === value))
+  },
+
   getCamera() {
     const map = getFrontMap()
     if (!map) return null

@@ -1,53 +1,27 @@
 import express from 'express'
-import { once } from 'node:events'
 
-import { createBundler } from './createBundler.js'
-import { encodeBasemapTile } from './encodeBasemapTile.js'
-import { FONT_DIRECTORIES, renderPhonePage } from './renderPhonePage.js'
+import { attachKissBridge } from './attachKissBridge.js'
+import { startEmulatorProxy } from './startEmulatorProxy.js'
+import { startPageServer } from './startPageServer.js'
 
-const HOST = '127.0.0.1'
+/** Serves the preview on the backend of `backendSettings`: with its frame and controls at `/`, alone at `/phone`. */
+export async function startPreviewServer({ port, backendSettings, isRebuiltOnReload = true }) {
+  const emulatorProxy = await startEmulatorProxy(backendSettings)
+  const pageServer = await startPageServer({
+    port,
+    entryPath: 'dev/preview/index.js',
+    isRebuiltOnReload,
+    backendSettings: emulatorProxy.settings
+  }).catch(async error => {
+    await emulatorProxy.stop()
+    throw error
+  })
 
-function sendBasemapTile({ params }, response) {
-  response.send(
-    encodeBasemapTile({ zoom: Number(params.zoom), column: Number(params.column), row: Number(params.row) })
-  )
-}
+  attachKissBridge(pageServer.server, backendSettings)
+  pageServer.app.put('/network', express.json(), (request, response) => {
+    emulatorProxy.setConnected(request.body.isConnected)
+    response.sendStatus(204)
+  })
 
-function buildErrorScript(error) {
-  return `document.getElementById('root').innerText = ${JSON.stringify(error.message)}`
-}
-
-/**
- * Serves the preview on the loopback interface: the frame and its controls at `/`, the app alone at `/phone`.
- * Paths are relative to the working directory, which must be the project root.
- */
-export async function startPreviewServer({
-  port = 0,
-  backendSettings = null,
-  entryPath = 'dev/preview/index.js',
-  isRebuiltOnReload = true
-}) {
-  const bundler = await createBundler(entryPath)
-  const fixedBundle = isRebuiltOnReload ? null : await bundler.buildBundle().finally(bundler.stop)
-
-  async function sendBundle(_request, response) {
-    response.type('js').send(fixedBundle ?? (await bundler.buildBundle().catch(buildErrorScript)))
-  }
-
-  const server = express()
-    .get('/phone', (_request, response) => response.send(renderPhonePage(backendSettings)))
-    .get('/bundle.js', sendBundle)
-    .get('/basemap/:zoom/:column/:row', sendBasemapTile)
-    .use('/fonts', ...FONT_DIRECTORIES.map(directory => express.static(directory)))
-    .use(express.static('dev/preview/public'))
-    .listen(port, HOST)
-  await once(server, 'listening')
-
-  async function stop() {
-    server.close()
-    server.closeAllConnections()
-    await bundler.stop()
-  }
-
-  return { url: `http://${HOST}:${server.address().port}`, stop }
+  return { url: pageServer.url, stop: () => Promise.all([pageServer.stop(), emulatorProxy.stop()]) }
 }
