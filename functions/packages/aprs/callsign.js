@@ -1,4 +1,4 @@
-const MAX_SSID = 15
+export const MAX_SSID = 15
 const PASSCODE_SEED = 0x73e2
 const PASSCODE_MASK = 0x7fff
 // toUpperCase() keeps the dot of the Turkish İ, precomposed or combining.

@@ -1,4 +1,11 @@
-export { computePasscode, formatStationId, normalizeCallsign, normalizeStationId, parseStationId } from './callsign.js'
+export {
+  computePasscode,
+  formatStationId,
+  MAX_SSID,
+  normalizeCallsign,
+  normalizeStationId,
+  parseStationId
+} from './callsign.js'
 export { KMH_PER_MPH, MAX_MESSAGE_LENGTH, MAX_PAYLOAD_BYTES, METERS_PER_FOOT, TOCALL } from './constants.js'
 export { parsePacket } from './decode/packet.js'
 export { reducePrecision } from './encode/coordinates.js'

@@ -15,24 +15,29 @@ function roundToCentiminutes(degrees, axis) {
   return Math.round(Math.abs(degrees) * CENTIMINUTES_PER_DEGREE)
 }
 
-function getCellCenter(degrees, axis, cellCentiminutes) {
+function getCellCenterCentiminutes(centiminutes, axis, ambiguityDigitCount) {
+  if (ambiguityDigitCount === 0) return centiminutes
+
+  const cellCentiminutes = AMBIGUITY_CELL_CENTIMINUTES[ambiguityDigitCount]
   const lastCellIndex = (axis.maxDeg * CENTIMINUTES_PER_DEGREE) / cellCentiminutes - 1
-  const cellIndex = Math.min(Math.floor(roundToCentiminutes(degrees, axis) / cellCentiminutes), lastCellIndex)
-  const centerDeg = ((cellIndex + 0.5) * cellCentiminutes) / CENTIMINUTES_PER_DEGREE
-  return degrees < 0 ? -centerDeg : centerDeg
+  const cellIndex = Math.min(Math.floor(centiminutes / cellCentiminutes), lastCellIndex)
+  return (cellIndex + 0.5) * cellCentiminutes
 }
 
-/** Returns the centre of the ambiguity cell that contains the position: all that a receiver can learn. */
+function reduceCoordinate(degrees, axis, ambiguityDigitCount) {
+  const centiminutes = getCellCenterCentiminutes(roundToCentiminutes(degrees, axis), axis, ambiguityDigitCount)
+  const isNegative = degrees < 0 && centiminutes > 0
+  return (isNegative ? -centiminutes : centiminutes) / CENTIMINUTES_PER_DEGREE
+}
+
+/** Returns what a receiver decodes: the position to 0.01 minutes, or the centre of its ambiguity cell. */
 export function reducePrecision({ lat, lon }, ambiguityDigitCount) {
   if (!Number.isInteger(ambiguityDigitCount) || ambiguityDigitCount < 0 || ambiguityDigitCount > MINUTE_DIGIT_COUNT) {
     throw new RangeError(`ambiguityDigitCount must be an integer from 0 to 4, received ${ambiguityDigitCount}`)
   }
-  if (ambiguityDigitCount === 0) return { lat, lon }
-
-  const cellCentiminutes = AMBIGUITY_CELL_CENTIMINUTES[ambiguityDigitCount]
   return {
-    lat: getCellCenter(lat, LATITUDE_AXIS, cellCentiminutes),
-    lon: getCellCenter(lon, LONGITUDE_AXIS, cellCentiminutes)
+    lat: reduceCoordinate(lat, LATITUDE_AXIS, ambiguityDigitCount),
+    lon: reduceCoordinate(lon, LONGITUDE_AXIS, ambiguityDigitCount)
   }
 }
 
