@@ -1,5 +1,11 @@
 import { parsePacket } from '@widepath/aprs'
-import { getSearchKey, getStationQueryKeys, mergePacketIntoStations, STATION_EXPIRY_AGE_MS } from '@widepath/domain'
+import {
+  getPacketStationId,
+  getSearchKey,
+  getStationQueryKeys,
+  mergePacketIntoStations,
+  STATION_EXPIRY_AGE_MS
+} from '@widepath/domain'
 
 import { createCellIndex } from '../../functions/src/relay/cellIndex.js'
 
@@ -29,7 +35,9 @@ export function createStationFeedDatabase() {
     cellIndex.setStation(station)
   }
 
-  function archivePacket({ stationId, raw, type }, reception) {
+  function archivePacket(packet, reception) {
+    const { raw, type } = packet
+    const stationId = getPacketStationId(packet)
     const id = String(packetCount++).padStart(PACKET_ID_LENGTH, '0')
     if (!packetsByStationId.has(stationId)) packetsByStationId.set(stationId, [])
     packetsByStationId.get(stationId).push({ id, stationId, raw, type, ...reception })

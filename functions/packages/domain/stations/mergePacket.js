@@ -1,3 +1,5 @@
+import { normalizeStationId } from '@widepath/aprs'
+
 import { MINUTE_MS, SECOND_MS } from '../durations.js'
 import { appendRecentPosition, hashPayload, isDelayedPosition } from './recentPositions.js'
 import { createStation } from './station.js'
@@ -30,6 +32,10 @@ function buildPositionFields(station, { position, comment }, receivedAt) {
   }
 }
 
+function getDescribedStationId({ telemetryDefinition }) {
+  return telemetryDefinition && normalizeStationId(telemetryDefinition.stationId)
+}
+
 /** PARM, UNIT, EQNS and BITS arrive in separate packets, each with one part of the definition. */
 function mergeTelemetryDefinition(definition, part) {
   return {
@@ -41,12 +47,17 @@ function mergeTelemetryDefinition(definition, part) {
   }
 }
 
+/** Returns the id of the packet's station: an object's name as transmitted, or else the normalized callsign-SSID. */
+export function getPacketStationId(packet) {
+  return packet.object ? packet.stationId : packet.senderId
+}
+
 /**
- * Returns the station `packet.stationId` after `packet`. `knownStation` is its previous state, if any, and is not
+ * Returns the packet's station after `packet`. `knownStation` is its previous state, if any, and is not
  * modified. A packet replaces only the reports that it carries.
  */
 export function mergePacket(knownStation, packet, { receivedAt, source }) {
-  const station = { ...(knownStation ?? createStation(packet.stationId)) }
+  const station = { ...(knownStation ?? createStation(getPacketStationId(packet))) }
   station.lastHeardAt = Math.max(station.lastHeardAt ?? receivedAt, receivedAt)
   station.source = source
   station.path = packet.path.join(',')
@@ -73,15 +84,16 @@ export function mergePacket(knownStation, packet, { receivedAt, source }) {
     station.telemetry = packet.telemetry
     station.telemetryAt = receivedAt
   }
-  if (packet.telemetryDefinition?.stationId === station.id) {
+  if (getDescribedStationId(packet) === station.id) {
     station.telemetryDefinition = mergeTelemetryDefinition(station.telemetryDefinition, packet.telemetryDefinition)
   }
   return station
 }
 
 /** Returns the packet's station id and, for a telemetry definition addressed to another station, that station's id. */
-export function getAffectedStationIds({ stationId, telemetryDefinition }) {
-  const describedId = telemetryDefinition?.stationId ?? stationId
+export function getAffectedStationIds(packet) {
+  const stationId = getPacketStationId(packet)
+  const describedId = getDescribedStationId(packet) ?? stationId
   return describedId === stationId ? [stationId] : [stationId, describedId]
 }
 

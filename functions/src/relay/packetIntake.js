@@ -1,0 +1,50 @@
+import { parsePacket } from '@widepath/aprs'
+import { createDuplicateFilter, getDuplicateKey } from '@widepath/domain'
+import { hash } from 'node:crypto'
+
+import { createPacketQueue } from './packetQueue.js'
+
+// Two minutes at the network's design rate. As JSON, this many digests fit in the 1 MiB lease document.
+const HANDOVER_KEY_COUNT = 25_000
+const DIGEST_LENGTH = 12
+const SURROGATE_PATTERN = /[\ud800-\udfff]/
+
+/** A fixed-width field can end inside a surrogate pair. Such a string has no UTF-8 form, and would fail its batch. */
+function replaceLoneSurrogates(packet) {
+  return JSON.parse(JSON.stringify(packet), (_key, value) => (typeof value === 'string' ? value.toWellFormed() : value))
+}
+
+function getDuplicateDigest(packet) {
+  return hash('sha256', getDuplicateKey(packet), 'base64url').slice(0, DIGEST_LENGTH)
+}
+
+/** Parses and queues lines, and hands them out as `{ packet, receivedAt, sequenceNumber }` without duplicates. */
+export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger }) {
+  const queue = createPacketQueue(queueCapacity)
+  const duplicateFilter = createDuplicateFilter(duplicateWindowMs, { minKeyCount: HANDOVER_KEY_COUNT })
+  let packetCount = 0
+
+  function receiveLine(line, receivedAt) {
+    const parsedPacket = parsePacket(line)
+    if (!parsedPacket) return
+    const packet = SURROGATE_PATTERN.test(line) ? replaceLoneSurrogates(parsedPacket) : parsedPacket
+    queue.addEntry({ packet, receivedAt, sequenceNumber: packetCount++ })
+  }
+
+  // Duplicates are removed on the way out, because a successor queues packets before it has its predecessor's keys.
+  function takeEntries(maxCount) {
+    const droppedCount = queue.takeDroppedCount()
+    if (droppedCount > 0) logger.warn('Packet queue overflowed', { droppedCount, queueCapacity })
+    return queue
+      .takeEntries(maxCount)
+      .filter(({ packet, receivedAt }) => duplicateFilter.acceptKey(getDuplicateDigest(packet), receivedAt))
+  }
+
+  return {
+    receiveLine,
+    takeEntries,
+    getQueueSize: queue.getSize,
+    exportDuplicateKeys: () => JSON.stringify(duplicateFilter.exportEntries().slice(-HANDOVER_KEY_COUNT)),
+    importDuplicateKeys: json => duplicateFilter.importEntries(JSON.parse(json))
+  }
+}

@@ -1,0 +1,39 @@
+// Dropping a fraction at a time keeps the cost per packet constant.
+const DROP_FRACTION = 0.01
+
+/**
+ * Holds `{ packet, receivedAt }` entries until they are stored. Messages and acks leave first and are never dropped.
+ * Beyond `capacity` other packets, the oldest of those are dropped.
+ */
+export function createPacketQueue(capacity) {
+  const messageEntries = []
+  const otherEntries = []
+  let droppedCount = 0
+
+  return {
+    addEntry(entry) {
+      if (entry.packet.message) {
+        messageEntries.push(entry)
+        return
+      }
+      if (otherEntries.length >= capacity) {
+        droppedCount += otherEntries.splice(0, Math.ceil(capacity * DROP_FRACTION)).length
+      }
+      otherEntries.push(entry)
+    },
+
+    takeEntries(maxCount) {
+      const entries = messageEntries.splice(0, maxCount)
+      return entries.concat(otherEntries.splice(0, maxCount - entries.length))
+    },
+
+    /** Returns the number of packets dropped since the previous call. */
+    takeDroppedCount() {
+      const count = droppedCount
+      droppedCount = 0
+      return count
+    },
+
+    getSize: () => messageEntries.length + otherEntries.length
+  }
+}

@@ -1,0 +1,11 @@
+import { getFunctions } from 'firebase-admin/functions'
+
+// The maximum for a task queue function.
+export const RELAY_TIMEOUT_SECONDS = 1800
+
+/** Starts a relay. It takes over from `predecessorId`, and exits if any other relay is running. */
+export function enqueueRelay(predecessorId = null) {
+  return getFunctions()
+    .taskQueue('runRelay')
+    .enqueue({ predecessorId }, { dispatchDeadlineSeconds: RELAY_TIMEOUT_SECONDS })
+}
