@@ -1,3 +1,5 @@
+import { renderAppIcons } from './assets/renderAppIcons.mjs'
 import { renderSymbols } from './assets/renderSymbols.mjs'
 
 await renderSymbols()
+await renderAppIcons()

@@ -1,6 +1,9 @@
 import { Resvg } from '@resvg/resvg-js'
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { PNG } from 'pngjs'
+
+const PNG_COLOR_TYPE_RGB = 2
 
 const FONT_OPTIONS = {
   loadSystemFonts: false,
@@ -13,10 +16,15 @@ export async function writeAsset(filePath, content) {
   await writeFile(filePath, content)
 }
 
-export function rasterizeSvg(svg, widthPx) {
+function rasterizeSvg(svg, widthPx) {
   return new Resvg(svg, { fitTo: { mode: 'width', value: widthPx }, font: FONT_OPTIONS }).render()
 }
 
 export function writePng(filePath, svg, widthPx) {
   return writeAsset(filePath, rasterizeSvg(svg, widthPx).asPng())
+}
+
+export function writeOpaquePng(filePath, svg, widthPx) {
+  const { width, height, pixels } = rasterizeSvg(svg, widthPx)
+  return writeAsset(filePath, PNG.sync.write({ width, height, data: pixels }, { colorType: PNG_COLOR_TYPE_RGB }))
 }

@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#A8C8FF</color>
+    <color name="window_background">#10151C</color>
+</resources>
