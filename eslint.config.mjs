@@ -100,7 +100,7 @@ export default [
   },
   { ignores: PHONE_FILES, languageOptions: { globals: globals.node } },
   {
-    files: ['dev/{preview,screenshots}/**', 'test/acceptance/**'],
+    files: ['dev/{preview,screenshots}/**', 'test/acceptance/**', 'test/support/browser/**'],
     languageOptions: { globals: globals.browser }
   },
   {
@@ -116,7 +116,7 @@ export default [
     ignores: TEST_FILES,
     languageOptions: { globals: HERMES_GLOBALS },
     rules: {
-      'no-console': 'error',
+      'no-console': ['error', { allow: ['error'] }],
       'no-restricted-properties': [
         'error',
         { object: 'StyleSheet', property: 'absoluteFillObject', message: 'Removed in React Native 0.86.' },
