@@ -1,0 +1,3 @@
+export * from './createFormatters'
+export * from './i18n'
+export * from './languages'
