@@ -1,0 +1,4 @@
+export * from './scheduleDeadline'
+export * from './subscribeWithBackoff'
+export * from './syncSubscriptions'
+export * from './watchSelector'

@@ -1,0 +1,2 @@
+export * from './actions/deviceActions'
+export * from './noticesSlice'

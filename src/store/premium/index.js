@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const premiumDomain = { slice: createSlice({ name: 'premium', initialState: {}, reducers: {} }) }

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const stationsDomain = { slice: createSlice({ name: 'stations', initialState: {}, reducers: {} }) }
