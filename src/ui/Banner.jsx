@@ -1,0 +1,49 @@
+import { View } from 'react-native'
+
+import { useStyles, useTheme } from '../styles'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { COLORS_BY_TONE } from './tones'
+import { Touchable } from './Touchable'
+
+/** An inline status message. With `actionLabel` and `onPress`, the whole banner is a button. */
+export function Banner({ icon, message, tone = 'info', actionLabel, style, ...containerProps }) {
+  const styles = useStyles(createStyles)
+  const { colors } = useTheme()
+  const { background, foreground } = COLORS_BY_TONE[tone]
+  const Container = containerProps.onPress ? Touchable : View
+  return (
+    <Container
+      accessible
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      {...containerProps}
+    >
+      <Icon name={icon} size={22} color={foreground} />
+      <View style={styles.texts}>
+        <Text variant="secondary" color={foreground}>
+          {message}
+        </Text>
+        {Boolean(actionLabel) && (
+          <Text variant="button" color={foreground}>
+            {actionLabel}
+          </Text>
+        )}
+      </View>
+      {containerProps.onPress && <Icon name="chevron-right" color={foreground} />}
+    </Container>
+  )
+}
+
+const createStyles = ({ space, sizes }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space * 1.5,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: space * 2,
+    paddingVertical: space * 1.5,
+    borderRadius: sizes.cardRadius
+  },
+  texts: { flex: 1, gap: space / 4 }
+})

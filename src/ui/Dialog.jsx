@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Modal, Portal } from 'react-native-paper'
+
+import { useStyles } from '../styles'
+import { Button } from './Button'
+import { Text } from './Text'
+
+const MAX_HEIGHT_FRACTION = 0.85
+
+/** A modal dialog that stays above the keyboard. Each of `actions` is the props of a text Button. */
+export function Dialog({ isVisible, title, description, actions, onDismiss, children }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_FRACTION
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={[styles.container, { paddingBottom: keyboardHeight }]}
+        contentContainerStyle={styles.dialog}
+      >
+        <View style={{ maxHeight }}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {Boolean(description) && <Text color="onSurfaceVariant">{description}</Text>}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} variant="text" {...action} />
+            ))}
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  )
+}
+
+const createStyles = ({ colors, space, sizes }) => ({
+  container: { alignItems: 'center', paddingHorizontal: space * 3 },
+  dialog: { width: '100%', maxWidth: space * 55, borderRadius: sizes.sheetRadius, backgroundColor: colors.surface },
+  content: { gap: space * 2, padding: space * 3, paddingBottom: space },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space * 1.5 }
+})

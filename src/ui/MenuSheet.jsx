@@ -1,0 +1,70 @@
+import { ScrollView } from 'react-native'
+
+import { useStyles } from '../styles'
+import { BottomSheet } from './BottomSheet'
+import { ListRow } from './ListRow'
+import { RadioRow } from './RadioRow'
+import { Text } from './Text'
+
+function MenuSheet({ title, children, ...sheetProps }) {
+  const styles = useStyles(createStyles)
+  return (
+    <BottomSheet {...sheetProps}>
+      {Boolean(title) && (
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <ScrollView>{children}</ScrollView>
+    </BottomSheet>
+  )
+}
+
+/** A sheet of `actions`, each `{ icon, label, description, onPress }`. It dismisses itself before an action runs. */
+export function ActionSheet({ actions, ...sheetProps }) {
+  function handlePress(action) {
+    sheetProps.onDismiss()
+    action.onPress()
+  }
+
+  return (
+    <MenuSheet {...sheetProps}>
+      {actions.map(action => (
+        <ListRow
+          key={action.label}
+          icon={action.icon}
+          title={action.label}
+          description={action.description}
+          trailing={null}
+          onPress={() => handlePress(action)}
+        />
+      ))}
+    </MenuSheet>
+  )
+}
+
+/** A sheet that selects one of `options`, each `{ value, label, description }`, and then dismisses itself. */
+export function OptionSheet({ options, value, onChange, ...sheetProps }) {
+  function handleSelect(option) {
+    sheetProps.onDismiss()
+    onChange(option.value)
+  }
+
+  return (
+    <MenuSheet {...sheetProps}>
+      {options.map(option => (
+        <RadioRow
+          key={option.label}
+          title={option.label}
+          description={option.description}
+          isChecked={option.value === value}
+          onPress={() => handleSelect(option)}
+        />
+      ))}
+    </MenuSheet>
+  )
+}
+
+const createStyles = ({ space, sizes }) => ({
+  title: { paddingHorizontal: sizes.margin, paddingBottom: space }
+})

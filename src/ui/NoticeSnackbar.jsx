@@ -1,0 +1,40 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Portal, Snackbar } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { dismissNotice, selectNotice } from '../store/notices'
+
+const NOTICE_DURATION_MS = 5000
+const NOTICE_WITH_BUTTON_DURATION_MS = 9000
+const TAB_BAR_CLEARANCE = 68
+
+export function NoticeSnackbar() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const notice = useSelector(selectNotice)
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
+  const message = notice && t(notice.messageKey, notice.values)
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
+  if (!notice) return null
+  const { id, button } = notice
+  return (
+    <Portal key={id}>
+      <Snackbar
+        visible
+        duration={button ? NOTICE_WITH_BUTTON_DURATION_MS : NOTICE_DURATION_MS}
+        action={button ? { label: t(button.labelKey), onPress: () => dispatch(button.action) } : undefined}
+        onDismiss={() => dispatch(dismissNotice(id))}
+        wrapperStyle={{ bottom: keyboardHeight + TAB_BAR_CLEARANCE }}
+      >
+        {message}
+      </Snackbar>
+    </Portal>
+  )
+}

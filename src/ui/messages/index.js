@@ -1,0 +1,3 @@
+export function IncomingMessageBanner() {
+  return null
+}
