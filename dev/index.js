@@ -1,0 +1,20 @@
+import { AppRegistry, NativeModules } from 'react-native'
+
+import appManifest from '../app.json'
+import { connectEmulators } from './connectEmulators.js'
+import { DEV_BACKEND_SETTINGS } from './devSettings.js'
+import { createAuthPersistence, createServices } from '../src/services'
+import { startApp } from '../src/startApp'
+import { createFakeBilling } from './fakes/billing.js'
+import { createFakePush } from './fakes/push.js'
+
+// The emulators run on the computer that serves this bundle.
+const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL)
+
+const { firebase } = connectEmulators(
+  { ...DEV_BACKEND_SETTINGS, host: hostname },
+  { authPersistence: createAuthPersistence() }
+)
+const { App } = startApp({ ...createServices(firebase), billing: createFakeBilling(), push: createFakePush() })
+
+AppRegistry.registerComponent(appManifest.name, () => App)

@@ -1,0 +1,3 @@
+export function startCar() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function BeaconSettingsScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function CrashBoundary({ children }) {
+  return children
+}

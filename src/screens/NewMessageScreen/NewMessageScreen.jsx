@@ -1,0 +1,3 @@
+export function NewMessageScreen() {
+  return null
+}

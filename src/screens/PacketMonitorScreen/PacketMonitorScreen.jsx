@@ -1,0 +1,3 @@
+export function PacketMonitorScreen() {
+  return null
+}
