@@ -1,0 +1,83 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import fs from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { buildEmulatorConfig } from './buildEmulatorConfig.js'
+import { killProcessGroup } from '../killProcessGroup.js'
+
+const POLL_INTERVAL_MS = 100
+const LOG_EXCERPT_LENGTH = 2000
+const READY_FILE_NAME = 'ready'
+// `cat` exits when its input closes, so the emulators also shut down after this process is killed.
+const KEEP_RUNNING_SCRIPT = `touch ${READY_FILE_NAME} && cat`
+const FUNCTIONS_LOAD_FAILURE = 'Failed to load function definition'
+
+function spawnCli({ settings, emulators, workDirectory, logPath }) {
+  fs.mkdirSync(path.dirname(logPath), { recursive: true })
+  const logDescriptor = fs.openSync(logPath, 'w')
+  const cliArguments = ['--project', settings.projectId, '--only', emulators.join(','), KEEP_RUNNING_SCRIPT]
+  const cli = spawn('firebase', ['emulators:exec', ...cliArguments], {
+    cwd: workDirectory,
+    detached: true,
+    stdio: ['pipe', logDescriptor, logDescriptor],
+    env: {
+      ...process.env,
+      // The hub's locator file is named after the project id and stored in TMPDIR.
+      TMPDIR: workDirectory,
+      // The default function discovery serves its manifest on every network interface.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '180',
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      WIDEPATH_SIMULATOR_PORT: String(settings.aprsIsPort),
+      WIDEPATH_TIME_SCALE: String(settings.timeScale)
+    }
+  })
+  fs.closeSync(logDescriptor)
+  return cli
+}
+
+function isRunning(child) {
+  return child.exitCode === null && child.signalCode === null
+}
+
+async function waitUntilReadyOrExited(cli, workDirectory) {
+  while (isRunning(cli) && !fs.existsSync(path.join(workDirectory, READY_FILE_NAME))) await sleep(POLL_INTERVAL_MS)
+}
+
+/** The CLI starts each Java emulator in a process group of its own, and the hub reports the ids. */
+async function fetchJavaProcessIds({ host, hubPort }) {
+  const response = await fetch(`http://${host}:${hubPort}/emulators`)
+  return Object.values(await response.json()).flatMap(emulator => emulator.pid ?? [])
+}
+
+/** Starts the Firebase `emulators` on the ports of `settings`. Their output goes to `logPath`, or a temporary file. */
+export async function startEmulators({ settings, emulators, logPath }) {
+  const workDirectory = fs.realpathSync(fs.mkdtempSync(path.join(tmpdir(), 'widepath-')))
+  logPath ??= path.join(workDirectory, 'emulators.log')
+  const config = buildEmulatorConfig(settings, workDirectory)
+  fs.writeFileSync(path.join(workDirectory, 'firebase.json'), JSON.stringify(config))
+
+  const cli = spawnCli({ settings, emulators, workDirectory, logPath })
+  await once(cli, 'spawn')
+  const exitPromise = once(cli, 'exit')
+  await waitUntilReadyOrExited(cli, workDirectory)
+  const javaProcessIds = isRunning(cli) ? await fetchJavaProcessIds(settings) : []
+
+  // A clean shutdown waits 60 s for the running relay task, and the emulators hold nothing worth saving.
+  async function stop() {
+    for (const processId of [cli.pid, ...javaProcessIds]) killProcessGroup(processId)
+    await exitPromise
+    fs.rmSync(workDirectory, { recursive: true, force: true, maxRetries: 3 })
+  }
+
+  const log = fs.readFileSync(logPath, 'utf8')
+  if (!isRunning(cli) || log.includes(FUNCTIONS_LOAD_FAILURE)) {
+    await stop()
+    throw new Error(`The Firebase emulators failed to start. End of their output:\n${log.slice(-LOG_EXCERPT_LENGTH)}`)
+  }
+  return { stop }
+}

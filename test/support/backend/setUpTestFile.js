@@ -1,0 +1,3 @@
+import { deleteFirebaseApps } from './firebaseApps.js'
+
+afterAll(deleteFirebaseApps)

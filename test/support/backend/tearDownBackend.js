@@ -1,0 +1,3 @@
+export default async function tearDownBackend() {
+  await globalThis.widepathBackend.stop()
+}
