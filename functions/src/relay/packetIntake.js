@@ -7,12 +7,6 @@ import { createPacketQueue } from './packetQueue.js'
 // Two minutes at the network's design rate. As JSON, this many digests fit in the 1 MiB lease document.
 const HANDOVER_KEY_COUNT = 25_000
 const DIGEST_LENGTH = 12
-const SURROGATE_PATTERN = /[\ud800-\udfff]/
-
-/** A fixed-width field can end inside a surrogate pair. Such a string has no UTF-8 form, and would fail its batch. */
-function replaceLoneSurrogates(packet) {
-  return JSON.parse(JSON.stringify(packet), (_key, value) => (typeof value === 'string' ? value.toWellFormed() : value))
-}
 
 function getDuplicateDigest(packet) {
   return hash('sha256', getDuplicateKey(packet), 'base64url').slice(0, DIGEST_LENGTH)
@@ -25,10 +19,8 @@ export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger })
   let packetCount = 0
 
   function receiveLine(line, receivedAt) {
-    const parsedPacket = parsePacket(line)
-    if (!parsedPacket) return
-    const packet = SURROGATE_PATTERN.test(line) ? replaceLoneSurrogates(parsedPacket) : parsedPacket
-    queue.addEntry({ packet, receivedAt, sequenceNumber: packetCount++ })
+    const packet = parsePacket(line)
+    if (packet) queue.addEntry({ packet, receivedAt, sequenceNumber: packetCount++ })
   }
 
   // Duplicates are removed on the way out, because a successor queues packets before it has its predecessor's keys.

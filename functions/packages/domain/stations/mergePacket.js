@@ -62,16 +62,14 @@ export function mergePacket(knownStation, packet, { receivedAt, source }) {
   station.source = source
   station.path = packet.path.join(',')
 
-  if (packet.position) {
+  if (packet.position || packet.object) {
     const entry = { payloadHash: hashPayload(packet.payload), receivedAt }
     if (isDelayedPosition(station.recentPositions, entry)) return station
     station.recentPositions = appendRecentPosition(station.recentPositions, entry)
-    Object.assign(station, buildPositionFields(station, packet, receivedAt))
-  }
-  if (packet.position || packet.object) {
     station.ownerCallsign = packet.object?.ownerCallsign ?? null
     station.isKilled = packet.object?.isKilled ?? false
   }
+  if (packet.position) Object.assign(station, buildPositionFields(station, packet, receivedAt))
   if (packet.statusText) {
     station.statusText = packet.statusText
     station.statusAt = receivedAt
