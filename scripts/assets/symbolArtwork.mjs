@@ -44,10 +44,11 @@ function drawText(text) {
 }
 
 // Filling each subpath on its own also fills the glyph's holes, so the map never shows through a window or a wheel.
+// The added Z closes the outline of glyphs whose subpaths are open.
 function drawSilhouette(pathData) {
   return pathData
     .split(/(?=M)/)
-    .map(subpathData => `<path d="${subpathData}"/>`)
+    .map(subpathData => `<path d="${subpathData}Z"/>`)
     .join('')
 }
 
