@@ -1,3 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerCrashReportsListeners } from './crashReportsListeners'
+import { crashReportsSlice } from './crashReportsSlice'
 
-export const crashReportsDomain = { slice: createSlice({ name: 'crashReports', initialState: {}, reducers: {} }) }
+export { recordCrash } from './actions/crashReportActions'
+
+export const crashReportsDomain = {
+  slice: crashReportsSlice,
+  persistOptions: { whitelist: ['queue'] },
+  registerListeners: registerCrashReportsListeners
+}

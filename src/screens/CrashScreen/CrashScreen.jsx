@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next'
+import { StatusBar } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { useStyles, useTheme } from '../../styles'
+import { EmptyState, Text } from '../../ui'
+
+export function CrashScreen({ resetErrorBoundary }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const theme = useTheme()
+  return (
+    <SafeAreaView style={styles.screen}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('crash.title')}
+        description={t('crash.description')}
+        action={{ label: t('crash.recover'), onPress: () => resetErrorBoundary() }}
+      />
+      <Text variant="caption" color="onSurfaceVariant" style={styles.reportNotice}>
+        {t('crash.reportNotice')}
+      </Text>
+    </SafeAreaView>
+  )
+}
+
+const createStyles = ({ colors, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  reportNotice: { paddingHorizontal: space * 4, paddingVertical: space * 2, textAlign: 'center' }
+})
