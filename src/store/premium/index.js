@@ -1,3 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerPremiumListeners } from './premiumListeners'
+import { premiumSlice } from './premiumSlice'
 
-export const premiumDomain = { slice: createSlice({ name: 'premium', initialState: {}, reducers: {} }) }
+export * from './actions/billingActions'
+export * from './actions/paywallActions'
+export * from './premiumSlice'
+
+export const premiumDomain = {
+  slice: premiumSlice,
+  persistOptions: { whitelist: ['purchaseReceipt', 'entitlement'] },
+  registerListeners: registerPremiumListeners
+}

@@ -1,3 +1,4 @@
-export function PremiumSection() {
-  return null
-}
+export * from './BillingFailureBanner'
+export * from './PremiumBanner'
+export * from './PremiumSection'
+export * from './SubscriptionStatusRow'

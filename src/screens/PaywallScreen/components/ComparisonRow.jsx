@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { FONT_FAMILIES, useStyles } from '../../../styles'
+import { Icon, Text } from '../../../ui'
+
+const TEXT_PROPS = { variant: 'secondary', maxFontSizeMultiplier: 1.3 }
+
+/** A feature with its `free` and `premium` values. An icon replaces a value visually, but not for screen readers. */
+export function ComparisonRow({ feature, free, premium, freeIcon, premiumIcon, ...viewProps }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const label = feature && t('premium.comparison.rowLabel', { feature, free, premium })
+  return (
+    <View accessible aria-label={label} style={styles.row} {...viewProps}>
+      <Text style={styles.feature} {...TEXT_PROPS}>
+        {feature}
+      </Text>
+      <Text color="onSurfaceVariant" style={styles.freeValue} {...TEXT_PROPS}>
+        {freeIcon ? <Icon name={freeIcon} size={16} /> : free}
+      </Text>
+      <Text color="primary" style={styles.premiumValue} {...TEXT_PROPS}>
+        {premiumIcon ? <Icon name={premiumIcon} size={18} color="primary" /> : premium}
+      </Text>
+    </View>
+  )
+}
+
+const createStyles = ({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space / 2 },
+  feature: { flex: 8, fontSize: 15 },
+  freeValue: { flex: 3.5, textAlign: 'center' },
+  premiumValue: { flex: 5.5, textAlign: 'center', fontFamily: FONT_FAMILIES.bold }
+})
