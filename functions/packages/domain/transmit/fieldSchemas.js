@@ -3,13 +3,13 @@ import {
   findForbiddenCharacter,
   MAX_MESSAGE_LENGTH,
   MAX_PAYLOAD_BYTES,
+  MAX_SSID,
   normalizeCallsign,
   normalizeStationId
 } from '@widepath/aprs'
 import * as v from 'valibot'
 
 export { MAX_MESSAGE_LENGTH }
-export const MAX_SSID = 15
 export const MAX_COMMENT_LENGTH = 43
 
 const MAX_MESSAGE_BYTE_COUNT = MAX_PAYLOAD_BYTES - ':ADDRESSEE:{99999'.length

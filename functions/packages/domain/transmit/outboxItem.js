@@ -48,12 +48,11 @@ export const OUTBOX_ITEM_SCHEMA = v.variant('kind', [
   })
 ])
 
+export function encodeOutboxPayload({ kind, content }) {
+  return PAYLOAD_ENCODERS[kind](content)
+}
+
 /** Returns the TNC2 line of an item. `path` is an array of digipeater addresses, or `['TCPIP*']` for APRS-IS. */
-export function encodeOutboxItem({ kind, callsign, ssid, content }, path) {
-  return encodePacket({
-    source: formatStationId({ callsign, ssid }),
-    destination: TOCALL,
-    path,
-    payload: PAYLOAD_ENCODERS[kind](content)
-  })
+export function encodeOutboxItem(item, path) {
+  return encodePacket({ source: formatStationId(item), destination: TOCALL, path, payload: encodeOutboxPayload(item) })
 }

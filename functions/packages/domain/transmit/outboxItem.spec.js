@@ -2,9 +2,7 @@ import fc from 'fast-check'
 import * as v from 'valibot'
 
 import { encodeOutboxItem, OUTBOX_ITEM_SCHEMA } from './outboxItem.js'
-import { ACK_CONTENT, BEACON_CONTENT, MESSAGE_CONTENT } from '../../../../test/support/outbox/outboxFixtures.js'
-
-const CONTENT_BY_KIND = { message: MESSAGE_CONTENT, ack: ACK_CONTENT, beacon: BEACON_CONTENT }
+import { CONTENT_BY_KIND } from '../../../../test/support/outbox/outboxFixtures.js'
 
 function buildItem(kind, contentChanges) {
   return { kind, callsign: 'Q1ABC', ssid: 7, content: { ...CONTENT_BY_KIND[kind], ...contentChanges } }
@@ -56,7 +54,7 @@ describe('OUTBOX_ITEM_SCHEMA', () => {
   )
 
   it('removes fields that are not transmitted', () => {
-    expect(v.parse(OUTBOX_ITEM_SCHEMA, buildItem('beacon', { accuracyM: 4 })).content).toEqual(BEACON_CONTENT)
+    expect(v.parse(OUTBOX_ITEM_SCHEMA, buildItem('beacon', { accuracyM: 4 })).content).toEqual(CONTENT_BY_KIND.beacon)
   })
 
   it('accepts only items that encode as one line', () => {
