@@ -69,6 +69,7 @@ export function createGuardedStorage(storage, { onReadFailure, onWriteResult }) 
   }
 
   async function listKeys(prefix) {
+    await writeQueue
     const keys = new Set([...(await storage.getAllKeys()), ...pendingValueByKey.keys()])
     return [...keys].filter(key => key.startsWith(prefix) && pendingValueByKey.get(key) !== null)
   }
