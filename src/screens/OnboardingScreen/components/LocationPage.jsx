@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+
+import { OnboardingPage } from './OnboardingPage'
+import { ListRow } from '../../../ui'
+
+const REASON_ICONS = { distances: 'map-marker-distance', beacons: 'access-point', privacy: 'shield-check-outline' }
+
+export function LocationPage() {
+  const { t } = useTranslation()
+  return (
+    <OnboardingPage icon="crosshairs-gps" title={t('onboarding.locationTitle')}>
+      {Object.entries(REASON_ICONS).map(([reason, icon]) => (
+        <ListRow
+          key={reason}
+          icon={icon}
+          title={t(`onboarding.reasons.${reason}.title`)}
+          description={t(`onboarding.reasons.${reason}.description`)}
+        />
+      ))}
+    </OnboardingPage>
+  )
+}

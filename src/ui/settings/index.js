@@ -1,0 +1,3 @@
+export * from './LanguageRow'
+export * from './ThemeControl'
+export * from './useNearbyRadiusOptions'
