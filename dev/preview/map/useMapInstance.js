@@ -4,28 +4,45 @@ import { useEffect, useState } from 'react'
 import { buildEmptyStyle } from './basemapStyle'
 import { mountedMapViews } from './mapContext'
 
+function createMapView(container) {
+  const map = new maplibre.Map({
+    container,
+    style: buildEmptyStyle(),
+    attributionControl: false,
+    trackResize: false,
+    // Each frame of a label fade redraws the whole map, which is slow under software rendering.
+    fadeDuration: 0
+  })
+  const mapView = { map, pressTargets: new Map(), pendingImageNames: new Set() }
+  mountedMapViews.add(mapView)
+  return mapView
+}
+
 /** Creates a maplibre-gl map in `containerRef`. Returns its MapContext value once it accepts layers, null until then. */
 export function useMapInstance(containerRef) {
-  const [mapView, setMapView] = useState(null)
+  const [readyMapView, setReadyMapView] = useState(null)
 
   useEffect(() => {
-    const map = new maplibre.Map({
-      container: containerRef.current,
-      style: buildEmptyStyle(),
-      attributionControl: false,
-      // Each frame of a label fade redraws the whole map, which is slow under software rendering.
-      fadeDuration: 0
+    let mapView = null
+    // A covered screen has no size in a browser, whereas its map keeps its viewport on a phone.
+    const observer = new ResizeObserver(([{ target, contentRect }]) => {
+      if (contentRect.width === 0 || contentRect.height === 0) return
+      if (mapView) {
+        mapView.map.resize()
+        return
+      }
+      mapView = createMapView(target)
+      mapView.map.once('style.load', () => setReadyMapView(mapView))
     })
-    const createdMapView = { map, pressTargets: new Map(), pendingImageNames: new Set() }
-    mountedMapViews.add(createdMapView)
-    map.once('style.load', () => setMapView(createdMapView))
+    observer.observe(containerRef.current)
 
     // Sources and layers clean up in layout effects, which React runs before this one.
     return () => {
-      mountedMapViews.delete(createdMapView)
-      map.remove()
+      observer.disconnect()
+      mountedMapViews.delete(mapView)
+      mapView?.map.remove()
     }
   }, [containerRef])
 
-  return mapView
+  return readyMapView
 }
