@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@widepath/domain'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import BackgroundActions from 'react-native-background-actions'
 
 import { createDeviceError } from './createDeviceError'
@@ -43,33 +43,29 @@ function startTask(options) {
   }).finally(() => clearTimeout(timeoutTimer))
 }
 
+// Without this permission Android throws a SecurityException inside the service, which crashes the app.
+async function assertLocationPermission(permissions) {
+  const isAndroidBackgroundStart = Platform.OS === 'android' && AppState.currentState !== 'active'
+  const name = isAndroidBackgroundStart ? 'backgroundLocation' : 'location'
+  const status = await permissions.check(name)
+  if (status !== 'granted') throw createDeviceError('permissionDenied', `Permission ${name} is ${status}`)
+}
+
 /**
  * Android runs a foreground service. iOS gets about 30 s from this service; after that the location watch keeps
  * the app running, and Bluetooth traffic wakes it.
+ *
+ * Calls must not overlap: Android terminates an app that stops a service before its start has completed.
  */
 export function createBackgroundService({ permissions }) {
   let runningTypes = []
-  let lastOperation = Promise.resolve()
 
-  // Operations run in sequence: Android terminates an app that stops a service before its start has completed.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation)
-    return lastOperation
-  }
-
-  // Without this permission Android throws a SecurityException inside the service, which crashes the app.
-  async function assertLocationPermission() {
-    const name = AppState.currentState === 'background' ? 'backgroundLocation' : 'location'
-    const status = await permissions.check(name)
-    if (status !== 'granted') throw createDeviceError('permissionDenied', `Permission ${name} is ${status}`)
-  }
-
-  async function stopService() {
+  async function stop() {
     runningTypes = []
     await BackgroundActions.stop()
   }
 
-  async function startService({ needsLocation, needsDevice, title, description }) {
+  async function start({ needsLocation, needsDevice, title, description }) {
     const serviceTypes = getServiceTypes({ needsLocation, needsDevice })
     const notification = { taskTitle: title, taskDesc: description }
 
@@ -79,14 +75,11 @@ export function createBackgroundService({ permissions }) {
       return
     }
 
-    if (needsLocation) await assertLocationPermission()
-    await stopService()
+    if (needsLocation) await assertLocationPermission(permissions)
+    await stop()
     await startTask({ ...notification, foregroundServiceType: serviceTypes })
     runningTypes = serviceTypes
   }
 
-  return {
-    start: options => enqueueOperation(() => startService(options)),
-    stop: () => enqueueOperation(stopService)
-  }
+  return { start, stop }
 }

@@ -74,27 +74,7 @@ async function requestStatus(name) {
   return getGroupStatus(await requestMultiple(getNativePermissions(name)))
 }
 
+/** Android reveals a permanent denial only to `request`: `check` reports it as 'requestable'. */
 export function createPermissionsService() {
-  // Android reveals a permanent denial only in the result of a request, never in a check.
-  const blockedNames = new Set()
-
-  return {
-    async check(name) {
-      const status = await checkStatus(name)
-      return status === 'requestable' && blockedNames.has(name) ? 'blocked' : status
-    },
-
-    async request(name) {
-      const status = await requestStatus(name)
-      if (status === 'blocked') blockedNames.add(name)
-      else blockedNames.delete(name)
-      return status
-    },
-
-    async openSettings() {
-      // The user can reset a denial to "Ask every time" there.
-      blockedNames.clear()
-      await openSettings()
-    }
-  }
+  return { check: checkStatus, request: requestStatus, openSettings: () => openSettings('application') }
 }
