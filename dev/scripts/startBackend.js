@@ -2,6 +2,7 @@ import { DEV_BACKEND_PORTS, DEV_BACKEND_SETTINGS } from '../devSettings.js'
 import { findFreePorts } from '../loopback.js'
 import { startSimulator } from '../simulator/startSimulator.js'
 import { startEmulators } from './backend/startEmulators.js'
+import { startRelay } from './backend/startRelay.js'
 
 const INTERNAL_PORT_NAMES = ['tasksPort', 'eventarcPort', 'hubPort', 'loggingPort', 'websocketPort']
 
@@ -10,6 +11,7 @@ export async function startBackend({
   ports,
   timeScale = 1,
   emulators = ['auth', 'firestore', 'functions'],
+  isRelayStarted = emulators.includes('functions'),
   logPath
 } = {}) {
   const freePorts = await findFreePorts([...Object.keys(DEV_BACKEND_PORTS), ...INTERNAL_PORT_NAMES])
@@ -23,6 +25,7 @@ export async function startBackend({
 
   try {
     components.push(await startEmulators({ settings, emulators, logPath }))
+    if (isRelayStarted) await startRelay(settings, [])
   } catch (error) {
     await stop()
     throw error
