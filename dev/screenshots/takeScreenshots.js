@@ -1,16 +1,12 @@
 import path from 'node:path'
 import { chromium } from 'playwright-core'
 
-import { captureScene } from './runner/captureScene.js'
 import { findScenes } from './runner/findScenes.js'
+import { openScenePage, PIXEL_RATIO } from './runner/openScenePage.js'
 import { parseOptions } from './runner/parseOptions.js'
 import { writeContactSheets } from './runner/writeContactSheets.js'
 import { getChromiumOptions } from '../preview/browser/chromiumOptions.js'
-import { PHONE_CONTEXT_OPTIONS } from '../preview/browser/phoneContextOptions.js'
 import { startPageServer } from '../preview/server/startPageServer.js'
-
-const PIXEL_RATIO = 2
-const PAGE_LOAD_TIMEOUT_MS = 120_000
 
 function getOutputDirectory({ language, size, fontScale }) {
   const fontScaleSuffix = fontScale === 1 ? '' : `-font${fontScale}`
@@ -26,18 +22,18 @@ function reportResult(filePath, errorMessages) {
   process.exitCode = 1
 }
 
-async function captureArea(browserContext, { area, scenes, themes, ...variant }) {
+async function captureArea({ browser, scenePage }, { area, scenes, themes, ...variant }) {
   const outputDirectory = getOutputDirectory(variant)
   const filePaths = []
   for (const scene of scenes.filter(candidate => candidate.area === area)) {
     for (const theme of themes) {
       const filePath = path.join(outputDirectory, `${scene.id}-${theme}.png`)
-      reportResult(filePath, await captureScene(browserContext, { ...variant, scene, theme, filePath }))
+      reportResult(filePath, await scenePage.captureScene({ ...variant, scene, theme, filePath }))
       filePaths.push(filePath)
     }
   }
   const pathPrefix = path.join(outputDirectory, 'sheets', area)
-  const sheetPaths = await writeContactSheets(browserContext.browser(), {
+  const sheetPaths = await writeContactSheets(browser, {
     filePaths,
     pathPrefix,
     pixelRatio: PIXEL_RATIO
@@ -45,11 +41,12 @@ async function captureArea(browserContext, { area, scenes, themes, ...variant })
   console.log(sheetPaths.join('\n'))
 }
 
-async function captureScenes(browserContext, { nameFilters, languages, ...options }) {
-  const scenes = await findScenes(browserContext, nameFilters)
+async function captureScenes(browser, serverUrl, { nameFilters, languages, ...options }) {
+  const scenePage = await openScenePage(browser, serverUrl)
+  const scenes = await findScenes(scenePage, nameFilters)
   for (const language of languages) {
     for (const area of new Set(scenes.map(scene => scene.area))) {
-      await captureArea(browserContext, { ...options, area, scenes, language })
+      await captureArea({ browser, scenePage }, { ...options, area, scenes, language })
     }
   }
 }
@@ -60,13 +57,7 @@ async function takeScreenshots() {
   let server
   try {
     server = await startPageServer({ entryPath: 'dev/screenshots/page/index.js', isRebuiltOnReload: false })
-    const browserContext = await browser.newContext({
-      ...PHONE_CONTEXT_OPTIONS,
-      baseURL: server.url,
-      deviceScaleFactor: PIXEL_RATIO
-    })
-    browserContext.setDefaultNavigationTimeout(PAGE_LOAD_TIMEOUT_MS)
-    await captureScenes(browserContext, options)
+    await captureScenes(browser, server.url, options)
   } finally {
     await browser.close()
     await server?.stop()

@@ -25,7 +25,10 @@ async function formatMessage(message) {
   return format(...values)
 }
 
-/** Records the uncaught errors, console errors and warnings of the app's own code. Returns their asynchronous getter. */
+/**
+ * Records the uncaught errors, console errors and warnings of the app's own code.
+ * The returned function resolves with the texts recorded since its previous call.
+ */
 export function collectConsoleErrors(page) {
   const pendingTexts = []
   page.on('pageerror', error => pendingTexts.push(error.stack || error.message))
@@ -33,8 +36,8 @@ export function collectConsoleErrors(page) {
     if (['error', 'warning'].includes(message.type())) pendingTexts.push(formatMessage(message))
   })
 
-  return async function getConsoleErrors() {
-    const texts = new Set(await Promise.all(pendingTexts))
+  return async function drainConsoleErrors() {
+    const texts = new Set(await Promise.all(pendingTexts.splice(0)))
     return [...texts].filter(text => !LIBRARY_MESSAGE_PATTERNS.some(pattern => pattern.test(text)))
   }
 }

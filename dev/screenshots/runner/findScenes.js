@@ -8,18 +8,11 @@ function matchesFilters({ id }, nameFilters) {
 }
 
 /** Returns `{ id, area, name, size }` of the scenes whose id, `area-name`, contains one of `nameFilters`. */
-export async function findScenes(browserContext, nameFilters) {
+export async function findScenes(scenePage, nameFilters) {
   const areas = (await readdir(SCENE_DIRECTORY))
     .filter(fileName => fileName.endsWith('.js'))
     .map(fileName => path.parse(fileName).name)
-
-  // Scene modules import the app, so only the page can load them.
-  const page = await browserContext.newPage()
-  await page.goto('/phone')
-  const [loadError] = await page.pageErrors()
-  if (loadError) throw new Error(`The app failed to load: ${loadError.stack}`)
-  const scenes = await page.evaluate(areaNames => window.listScenes(areaNames), areas)
-  await page.close()
+  const scenes = await scenePage.listScenes(areas)
 
   const matchingScenes = scenes.filter(scene => matchesFilters(scene, nameFilters))
   if (matchingScenes.length === 0)
