@@ -50,7 +50,7 @@ export function decodeMessage(packet) {
 
   const body = packet.payload.slice(addresseeMatch[0].length).trimEnd()
   if (isTelemetryDefinition(body)) {
-    decodeTelemetryDefinition(packet, addressee, body)
+    decodeTelemetryDefinition(packet, addressee, body.replace(MESSAGE_ID_PATTERN, ''))
   } else {
     packet.type = 'message'
     packet.message = parseMessage(addressee, body)

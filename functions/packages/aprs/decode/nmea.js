@@ -1,7 +1,8 @@
 import { KMH_PER_KNOT } from '../constants.js'
+import { decodeComment } from './comment.js'
 import { createPosition, validateCourse } from './coordinates.js'
 import { getNmeaSymbol } from './nmeaSymbol.js'
-import { cleanText, parseNumber } from './text.js'
+import { parseNumber } from './text.js'
 
 const SENTENCE_PATTERN = /^\$(G[A-Z](RMC|GGA|GLL),[^*]*)(?:\*([0-9A-Fa-f]{2})(.*))?/
 const COORDINATE_PATTERN = /^(\d{1,3})([0-5]\d\.\d+)$/
@@ -57,5 +58,7 @@ export function decodeNmea(packet) {
   addMotionAndAltitude(position, fields, layout)
   packet.type = 'position'
   packet.position = position
-  packet.comment = cleanText(comment)
+  decodeComment(packet, comment)
+  // The sentence already holds the digits that a DAO in the comment adds.
+  Object.assign(position, { lat, lon })
 }

@@ -5,8 +5,9 @@ import { extractDataExtension } from './dataExtension.js'
 import { parseUncompressedPosition, UNCOMPRESSED_LENGTH } from './uncompressed.js'
 import { extractWeather } from './weather.js'
 
-// A timestamp is skipped unchecked: many stations send a constant or a wrong clock, so the receive time is used.
-export const TIMESTAMP_LENGTH = 7
+// A malformed timestamp is tolerated only before an uncompressed position: almost any text is a valid compressed one.
+const TIMESTAMP_PATTERN = /^(?:\d{6}[zh/]|.{7}\d)/i
+const TIMESTAMP_LENGTH = 7
 const MAX_BEACON_PREFIX_LENGTH = 39
 
 function extractWeatherStationData(packet, text) {
@@ -31,12 +32,17 @@ export function decodePositionReport(packet, report) {
   decodeComment(packet, text)
 }
 
+/** Decodes a position report after a timestamp. The time is discarded: many stations send a constant or a wrong one. */
+export function decodeTimestampedReport(packet, report) {
+  if (TIMESTAMP_PATTERN.test(report)) decodePositionReport(packet, report.slice(TIMESTAMP_LENGTH))
+}
+
 export function decodePosition(packet) {
   decodePositionReport(packet, packet.payload.slice(1))
 }
 
 export function decodeTimestampedPosition(packet) {
-  decodePositionReport(packet, packet.payload.slice(1 + TIMESTAMP_LENGTH))
+  decodeTimestampedReport(packet, packet.payload.slice(1))
 }
 
 /** Decodes a payload without a known identifier. Some digipeaters send fixed text before the `!` of their position. */

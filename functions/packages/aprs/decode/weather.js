@@ -2,7 +2,7 @@ import { KMH_PER_MPH, MM_PER_HUNDREDTH_INCH } from '../constants.js'
 import { cleanText } from './text.js'
 
 // Wind is `DDD/SSS` or `cDDDsSSS`. The lookahead tells a weather report from a comment after the weather symbol.
-const WIND_PATTERN = /^(?:c?([-\d. ]{3})[/s]([-\d. ]{3}))?(?=[gtrpPhb][-\d. ]{2}|g\dt)/
+const WIND_PATTERN = /^(?:c?([-\d. ]{3})?[/s]([-\d. ]{3}))?(?=[gtrpPhb][-\d. ]{2}|g\dt)/
 // A field is a letter and a value. Dots or spaces mean that the sensor is absent.
 const FIELD_PATTERNS = [
   /[grpPLls#][-\d. ]{1,3}/,
@@ -14,6 +14,8 @@ const FIELD_PATTERNS = [
   /[-\d. ](?=[-\d. ]{0,3}[gtrpPhbL][\d.]{2})/
 ]
 const FIELD_SEQUENCE_PATTERN = new RegExp(`^(?:${FIELD_PATTERNS.map(pattern => pattern.source).join('|')})*`)
+// A code for the software and the weather unit, such as `tU2k` or `.DsVP`, or the dot before a longer name.
+const EQUIPMENT_CODE_PATTERN = /^(?:[\w.][\w-]{2,4}$|\.)/
 const POSITIONLESS_HEADER_PATTERN = /^_\d{8}/
 
 export function convertFahrenheitToCelsius(tempF) {
@@ -67,7 +69,7 @@ export function extractWeather(packet, text) {
     weather.windSpeedKmh = packet.position.speedKmh
   }
   setWeather(packet, weather)
-  return textAfterWind.slice(fields.length)
+  return textAfterWind.slice(fields.length).replace(EQUIPMENT_CODE_PATTERN, '')
 }
 
 export function decodePositionlessWeather(packet) {
