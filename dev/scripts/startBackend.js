@@ -1,34 +1,42 @@
 import { DEV_BACKEND_PORTS, DEV_BACKEND_SETTINGS } from '../devSettings.js'
 import { findFreePorts } from '../loopback.js'
-import { startSimulator } from '../simulator/startSimulator.js'
+import { assertPrerequisites } from './backend/assertPrerequisites.js'
 import { startEmulators } from './backend/startEmulators.js'
 import { startRelay } from './backend/startRelay.js'
+import { stopComponents } from './stopComponents.js'
+import { startWorldFeed } from '../simulator/feeds/startWorldFeed.js'
+import { startSimulator } from '../simulator/startSimulator.js'
+import { createWorld } from '../simulator/world/index.js'
 
 const INTERNAL_PORT_NAMES = ['tasksPort', 'eventarcPort', 'hubPort', 'loggingPort', 'websocketPort']
 
-/** Starts the simulator and the Firebase emulators, on free loopback ports unless `ports` names them. */
+/**
+ * Starts the simulator, the Firebase emulators and the relay, on free loopback ports unless `ports` names them.
+ * `isPopulated` adds the simulated stations and their history. `signal` cancels the start of the emulators.
+ */
 export async function startBackend({
   ports,
   timeScale = 1,
+  isPopulated = false,
   emulators = ['auth', 'firestore', 'functions'],
   isRelayStarted = emulators.includes('functions'),
-  logPath
+  logPath,
+  signal
 } = {}) {
+  assertPrerequisites()
   const freePorts = await findFreePorts([...Object.keys(DEV_BACKEND_PORTS), ...INTERNAL_PORT_NAMES])
   const settings = { ...DEV_BACKEND_SETTINGS, ...freePorts, ...ports, timeScale }
   const simulator = await startSimulator({ ports: settings, timeScale })
   const components = [simulator]
 
-  async function stop() {
-    while (components.length > 0) await components.pop().stop()
-  }
-
   try {
-    components.push(await startEmulators({ settings, emulators, logPath }))
-    if (isRelayStarted) await startRelay(settings, [])
+    components.push(await startEmulators({ settings, emulators, logPath, signal }))
+    const world = isPopulated ? createWorld({ startedAt: Date.now() }) : null
+    if (isRelayStarted) await startRelay(settings, world?.getHistory() ?? [])
+    if (world) components.push(startWorldFeed(simulator, world))
   } catch (error) {
-    await stop()
+    await stopComponents(components)
     throw error
   }
-  return { settings, simulator, stop }
+  return { settings, simulator, stop: () => stopComponents(components) }
 }

@@ -1,24 +1,23 @@
 import { encodePacket, parsePacket } from '@widepath/aprs'
 import { PROTOCOL_TIMING } from '@widepath/domain'
 
-import { SERVER_ID } from './aprsIs/login.js'
 import { startAprsIsServer } from './aprsIs/startAprsIsServer.js'
 import { startControlServer } from './control/startControlServer.js'
 import { createPeers } from './createPeers.js'
 import { LOOPBACK_HOST } from '../loopback.js'
-import { digipeatLine, encodeThirdPartyPacket, LOCAL_GATEWAY_ID } from './kiss/rfNetwork.js'
+import { digipeatLine, encodeThirdPartyPacket } from './kiss/rfNetwork.js'
 import { startKissTnc } from './kiss/startKissTnc.js'
+import { INTERNET_PATH, LOCAL_GATEWAY_ID, SIMULATED_DESTINATION } from './networkIds.js'
 
 const KEEPALIVE_INTERVAL_MS = 20_000
 const RESPONSE_INTERVAL_MS = 1500
-const PEER_DESTINATION = 'APRS'
 
 function encodeInternetResponse({ source, payload }) {
-  return encodePacket({ source, destination: PEER_DESTINATION, path: ['TCPIP*', 'qAC', SERVER_ID], payload })
+  return encodePacket({ source, destination: SIMULATED_DESTINATION, path: INTERNET_PATH, payload })
 }
 
 function encodeRfResponse({ source, payload, isInternetOnly }) {
-  const fields = { source, destination: PEER_DESTINATION, path: [], payload }
+  const fields = { source, destination: SIMULATED_DESTINATION, path: [], payload }
   return isInternetOnly ? encodeThirdPartyPacket(fields) : encodePacket(fields)
 }
 

@@ -1,4 +1,3 @@
-import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import fs from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -6,7 +5,8 @@ import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { buildEmulatorConfig } from './buildEmulatorConfig.js'
-import { killProcessGroup } from '../killProcessGroup.js'
+import { getFunctionsEnvironment } from './environment.js'
+import { isRunning, killProcessGroup, spawnProcessGroup } from '../childProcesses.js'
 
 const POLL_INTERVAL_MS = 100
 const LOG_EXCERPT_LENGTH = 2000
@@ -16,36 +16,28 @@ const KEEP_RUNNING_SCRIPT = `touch ${READY_FILE_NAME} && cat`
 const FUNCTIONS_LOAD_FAILURE = 'Failed to load function definition'
 
 function spawnCli({ settings, emulators, workDirectory, logPath }) {
-  fs.mkdirSync(path.dirname(logPath), { recursive: true })
-  const logDescriptor = fs.openSync(logPath, 'w')
   const cliArguments = ['--project', settings.projectId, '--only', emulators.join(','), KEEP_RUNNING_SCRIPT]
-  const cli = spawn('firebase', ['emulators:exec', ...cliArguments], {
+  return spawnProcessGroup('firebase', ['emulators:exec', ...cliArguments], {
     cwd: workDirectory,
-    detached: true,
-    stdio: ['pipe', logDescriptor, logDescriptor],
+    logPath,
     env: {
       ...process.env,
+      ...getFunctionsEnvironment(settings),
       // The hub's locator file is named after the project id and stored in TMPDIR.
       TMPDIR: workDirectory,
       // The default function discovery serves its manifest on every network interface.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '180',
-      METADATA_SERVER_DETECTION: 'none',
-      NO_UPDATE_NOTIFIER: '1',
-      WIDEPATH_SIMULATOR_PORT: String(settings.aprsIsPort),
-      WIDEPATH_TIME_SCALE: String(settings.timeScale)
+      NO_UPDATE_NOTIFIER: '1'
     }
   })
-  fs.closeSync(logDescriptor)
-  return cli
 }
 
-function isRunning(child) {
-  return child.exitCode === null && child.signalCode === null
-}
-
-async function waitUntilReadyOrExited(cli, workDirectory) {
+async function waitUntilReadyOrExited(cli, workDirectory, signal) {
+  const interruptCli = () => cli.kill('SIGINT')
+  signal?.addEventListener('abort', interruptCli)
   while (isRunning(cli) && !fs.existsSync(path.join(workDirectory, READY_FILE_NAME))) await sleep(POLL_INTERVAL_MS)
+  signal?.removeEventListener('abort', interruptCli)
 }
 
 /** The CLI starts each Java emulator in a process group of its own, and the hub reports the ids. */
@@ -55,7 +47,7 @@ async function fetchJavaProcessIds({ host, hubPort }) {
 }
 
 /** Starts the Firebase `emulators` on the ports of `settings`. Their output goes to `logPath`, or a temporary file. */
-export async function startEmulators({ settings, emulators, logPath }) {
+export async function startEmulators({ settings, emulators, logPath, signal }) {
   const workDirectory = fs.realpathSync(fs.mkdtempSync(path.join(tmpdir(), 'widepath-')))
   logPath ??= path.join(workDirectory, 'emulators.log')
   const config = buildEmulatorConfig(settings, workDirectory)
@@ -64,7 +56,7 @@ export async function startEmulators({ settings, emulators, logPath }) {
   const cli = spawnCli({ settings, emulators, workDirectory, logPath })
   await once(cli, 'spawn')
   const exitPromise = once(cli, 'exit')
-  await waitUntilReadyOrExited(cli, workDirectory)
+  await waitUntilReadyOrExited(cli, workDirectory, signal)
   const javaProcessIds = isRunning(cli) ? await fetchJavaProcessIds(settings) : []
 
   // A clean shutdown waits 60 s for the running relay task, and the emulators hold nothing worth saving.

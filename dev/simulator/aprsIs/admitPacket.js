@@ -1,4 +1,4 @@
-import { SERVER_ID } from './login.js'
+import { SERVER_ID } from '../networkIds.js'
 
 // 512 bytes, less CR and LF.
 const MAX_LINE_BYTES = 510

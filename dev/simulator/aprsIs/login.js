@@ -1,6 +1,6 @@
 import { computePasscode } from '@widepath/aprs'
 
-export const SERVER_ID = 'QSIM'
+import { SERVER_ID } from '../networkIds.js'
 
 const LOGIN_PATTERN = /^user ([A-Z0-9-]{1,9}) pass (-?\d+) vers \S+ \S+(?: filter (.*))?$/i
 

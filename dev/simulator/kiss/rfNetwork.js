@@ -1,8 +1,6 @@
 import { encodePacket } from '@widepath/aprs'
 
-/** The digipeater and the two-way gateway in range of the simulated TNC. */
-export const LOCAL_DIGIPEATER_ID = 'QN6DBL-3'
-export const LOCAL_GATEWAY_ID = 'QE6OAK-10'
+import { LOCAL_DIGIPEATER_ID, LOCAL_GATEWAY_ID } from '../networkIds.js'
 
 const FIRST_WIDE_ALIAS_PATTERN = /^([^,:]+),(WIDE\d)-([1-7])(?=[,:])/
 
