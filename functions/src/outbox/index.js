@@ -11,9 +11,9 @@ const TIMEOUT_SECONDS = 300
 
 export function createOutboxFunctions(settings) {
   return {
-    drainOutbox: onDocumentCreated({ document: 'outbox/{itemId}', timeoutSeconds: TIMEOUT_SECONDS }, event => {
-      const { callsign, ssid } = event.data.data()
-      return drainSender({ callsign, ssid }, settings)
+    drainOutbox: onDocumentCreated({ document: 'outbox/{itemId}', timeoutSeconds: TIMEOUT_SECONDS }, async event => {
+      const item = event.data?.data()
+      if (item) await drainSender({ callsign: item.callsign, ssid: item.ssid }, settings)
     }),
 
     retryOutbox: onTaskDispatched({ timeoutSeconds: TIMEOUT_SECONDS }, async ({ data: { sender, dueAt } }) => {
