@@ -12,6 +12,7 @@ import { createFakeServices } from '../../fakes/createFakeServices'
 import { createPreviewMap } from '../../preview/map'
 import { GRANTED_PERMISSIONS, HOME_POSITION } from '../../preview/phone/presets'
 import { renderRoot } from '../../preview/renderRoot'
+import { createWorld } from '../../simulator/world'
 
 // react-native-web has no font scale: phone.css enlarges the text, and layouts read the value from Dimensions.
 function applyFontScale(fontScale) {
@@ -31,6 +32,11 @@ function createSceneServices({ permissions, position = HOME_POSITION, device }, 
   return { ...services, map: createPreviewMap() }
 }
 
+function populateStationFeed(stationFeed) {
+  const packets = createWorld({ startedAt: Date.now() }).getHistory()
+  packets.forEach(({ line, receivedAt }) => stationFeed.receiveLine(line, receivedAt))
+}
+
 async function applyInitialState(store, { settings, profile, tab, route }) {
   await store.dispatch(checkPermissions())
   store.dispatch(updateSettings({ hasCompletedOnboarding: true, ...settings }))
@@ -42,6 +48,7 @@ async function applyInitialState(store, { settings, profile, tab, route }) {
 /** Starts the app on fake services and resolves once it shows `scene`. */
 export async function runScene(scene, { language, fontScale }) {
   const services = createSceneServices(scene, language)
+  if (scene.stations !== 'none') populateStationFeed(services.stationFeed)
   await scene.configure?.(services)
 
   const { store, whenStarted, App } = startApp(services)
