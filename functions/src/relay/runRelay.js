@@ -23,15 +23,18 @@ async function relayUntilHandover(relay) {
 /**
  * Relays APRS-IS into `database` and resolves with the reason for stopping: 'handedOver', 'leaseLost', or 'redundant'
  * if a relay other than `predecessorId` is running. Rejects when `signal` aborts.
+ *
+ * `options` is `{ database, feedSettings, intervals, predecessorId, enqueueSuccessor, onAcksStored, logger, signal }`,
+ * and optionally `queueCapacity`.
  */
-export async function runRelay({ database, feedSettings, onAcksStored, ...options }) {
-  const { predecessorId, intervals, logger } = options
+export async function runRelay(options) {
+  const { database, feedSettings, predecessorId, intervals, logger } = options
   const startedAt = Date.now()
   const relayId = randomUUID()
   const lease = createLease(database, { relayId, leaseDurationMs: intervals.leaseDurationMs })
   if (isHeldByUnrelatedRelay(await lease.fetchState(), { relayId, predecessorId })) return 'redundant'
 
-  const pipeline = createPipeline({ database, commitWrites: lease.commitWrites, onAcksStored, intervals, logger })
+  const pipeline = createPipeline({ ...options, commitWrites: lease.commitWrites })
   const feed = connectToFeed(feedSettings, {
     silenceTimeoutMs: intervals.silenceTimeoutMs,
     logger,
