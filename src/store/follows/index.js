@@ -1,3 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { followsSlice } from './followsSlice'
 
-export const followsDomain = { slice: createSlice({ name: 'follows', initialState: {}, reducers: {} }) }
+export * from './actions/toggleFollow'
+export * from './followsSlice'
+
+export const followsDomain = { slice: followsSlice, persistOptions: {} }

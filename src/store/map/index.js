@@ -1,3 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerMapListeners } from './mapListeners'
+import { mapSlice } from './mapSlice'
 
-export const mapDomain = { slice: createSlice({ name: 'map', initialState: {}, reducers: {} }) }
+export * from './actions/selectionActions'
+export * from './mapSelectors'
+export * from './mapSlice'
+
+export const mapDomain = {
+  slice: mapSlice,
+  persistOptions: { whitelist: ['viewport', 'isViewportChosen', 'filter'] },
+  registerListeners: registerMapListeners
+}

@@ -1,3 +1,18 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerCacheListeners } from './cacheListeners'
+import { registerFeedListeners } from './feedListeners'
+import { registerRetentionListeners } from './retentionListeners'
+import { stationsSlice } from './stationsSlice'
 
-export const stationsDomain = { slice: createSlice({ name: 'stations', initialState: {}, reducers: {} }) }
+export * from './feedSelectors'
+export * from './stationAge'
+export { acceptRfPacket, receiveStations } from './stationCollection'
+export * from './stationSelectors'
+export { acquireNearby, acquireStation, releaseNearby, releaseStation, retryFeed, setMapArea } from './stationsSlice'
+
+function registerListeners(startListening) {
+  registerCacheListeners(startListening)
+  registerFeedListeners(startListening)
+  registerRetentionListeners(startListening)
+}
+
+export const stationsDomain = { slice: stationsSlice, registerListeners }

@@ -1,0 +1,25 @@
+import { showNotice } from '../../notices'
+import { openPaywall, selectPlanLimits } from '../../premium'
+import { addFollow, removeFollow, selectFollowedIds, selectIsFollowed } from '../followsSlice'
+
+const followStation = stationId => (dispatch, getState) => {
+  const state = getState()
+  const isAtLimit = selectFollowedIds(state).length >= selectPlanLimits(state).maxFollowCount
+  const action = addFollow(stationId)
+  dispatch(isAtLimit ? openPaywall({ reason: 'followLimit', pendingAction: action }) : action)
+}
+
+const unfollowStation = stationId => dispatch => {
+  dispatch(removeFollow(stationId))
+  dispatch(
+    showNotice({
+      messageKey: 'map.unfollowed',
+      values: { stationId },
+      button: { labelKey: 'common.undo', action: addFollow(stationId) }
+    })
+  )
+}
+
+/** Follows or unfollows a station. At the plan's limit it opens the Paywall, and follows after a purchase. */
+export const toggleFollow = stationId => (dispatch, getState) =>
+  dispatch(selectIsFollowed(getState(), stationId) ? unfollowStation(stationId) : followStation(stationId))

@@ -1,0 +1,51 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
+import { geohashForLocation } from 'geofire-common'
+
+import { selectLivePrefixes, selectRetainedIds } from '../feedSelectors'
+import { isStationExpired } from '../stationAge'
+import { removeStations } from '../stationCollection'
+import { selectAgeReferenceAt, selectPlottedStations } from '../stationSelectors'
+
+const MAX_STATION_COUNT = 6000
+const MAX_PREFIX_LENGTH = 3
+
+const getGeohash = weakMapMemoize(({ lat, lon }) =>
+  lat === null ? '' : geohashForLocation([lat, lon], MAX_PREFIX_LENGTH)
+)
+
+function hasDeparted(station, ranges) {
+  if (ranges.some(range => range.stationIds.has(station.id))) return false
+  const geohash = getGeohash(station)
+  return ranges.some(range => geohash.startsWith(range.geohashPrefix) && station.lastHeardAt >= range.sinceAt)
+}
+
+/** Removes each station whose stored position is in one of `ranges` although the server no longer lists it there. */
+export const removeDepartedStations = ranges => (dispatch, getState) => {
+  const retainedIds = selectRetainedIds(getState())
+  const departedStations = selectPlottedStations(getState()).filter(
+    station => !station.rfHeardAt && !retainedIds.has(station.id) && hasDeparted(station, ranges)
+  )
+  dispatch(removeStations(departedStations.map(station => station.id)))
+}
+
+/** Above MAX_STATION_COUNT, removes the earliest loaded stations that neither a listener nor the radio keeps current. */
+export const evictSurplusStations = () => (dispatch, getState) => {
+  const state = getState()
+  const { stationById } = state.stations
+  const surplusCount = stationById.size - MAX_STATION_COUNT
+  if (surplusCount <= 0) return
+
+  const retainedIds = selectRetainedIds(state)
+  const livePrefixes = selectLivePrefixes(state)
+  const now = selectAgeReferenceAt(state)
+
+  function isEvictable(station) {
+    if (retainedIds.has(station.id)) return false
+    if (isStationExpired(station, now)) return true
+    const geohash = getGeohash(station)
+    return !station.rfHeardAt && !livePrefixes.some(prefix => geohash.startsWith(prefix))
+  }
+
+  const surplusStations = Array.from(stationById.values()).filter(isEvictable).slice(0, surplusCount)
+  dispatch(removeStations(surplusStations.map(station => station.id)))
+}

@@ -1,0 +1,58 @@
+import { memo, useContext, useMemo } from 'react'
+import { useSelector } from 'react-redux'
+
+import { DrawAreaContext } from './mapContexts'
+import { buildStationShape, findPressedFeature } from './stationFeatures'
+import { SymbolLayers } from './SymbolLayers'
+import { useFreshness } from './useFreshness'
+import { useSymbolImages } from './useSymbolImages'
+import { selectFollowedIdSet } from '../../store/follows'
+import { useTheme } from '../../styles'
+import { useServices } from '../ServicesContext'
+
+const SOURCE_ID = 'stations'
+const DOTS_FILTER = ['has', 'isDots']
+
+/**
+ * Draws `stations`, which must have positions, inside a BaseMap. A station without room for its symbol is a dot.
+ * `onStationPress(stationId)` and `onDotPress(position)` are optional.
+ */
+export const StationLayer = memo(function StationLayer({ stations, selectedId = null, onStationPress, onDotPress }) {
+  const { ShapeSource, CircleLayer } = useServices().map.components
+  const { colors } = useTheme()
+  const layerStyles = useMemo(() => createLayerStyles(colors), [colors])
+  const drawArea = useContext(DrawAreaContext)
+  const followedIds = useSelector(selectFollowedIdSet)
+  const freshness = useFreshness()
+  const shape = useMemo(
+    () => buildStationShape(stations, { drawArea, selectedId, followedIds, freshness }),
+    [stations, drawArea, selectedId, followedIds, freshness]
+  )
+  const selectionFilter = useMemo(() => ['==', ['get', 'id'], selectedId ?? ''], [selectedId])
+  useSymbolImages(shape)
+
+  function handlePress(event) {
+    const feature = findPressedFeature(event)
+    if (feature) onStationPress?.(feature.properties.id)
+    else onDotPress?.({ lat: event.coordinates.latitude, lon: event.coordinates.longitude })
+  }
+
+  return (
+    <ShapeSource id={SOURCE_ID} shape={shape} onPress={handlePress}>
+      <CircleLayer id="stations-dots" filter={DOTS_FILTER} style={layerStyles.dot} />
+      <CircleLayer id="stations-selection" filter={selectionFilter} style={layerStyles.selection} />
+      <SymbolLayers sourceID={SOURCE_ID} />
+    </ShapeSource>
+  )
+})
+
+const createLayerStyles = colors => ({
+  dot: { circleRadius: 2.5, circleColor: colors.primary, circleOpacity: 0.55 },
+  selection: {
+    circleRadius: 25,
+    circleColor: colors.primary,
+    circleOpacity: 0.16,
+    circleStrokeColor: colors.primary,
+    circleStrokeWidth: 1.5
+  }
+})

@@ -1,0 +1,87 @@
+import { memo, useContext } from 'react'
+
+import { MapStyleContext } from './mapContexts'
+import { MAP_FONTS } from './mapFonts'
+import { useTheme } from '../../styles'
+import { useServices } from '../ServicesContext'
+import { COURSE_ARROW_IMAGE_KEY, MUTED_SYMBOL_OPACITY, SYMBOL_IMAGE_SIZE_PT, SYMBOL_OVERLAY_STYLE } from '../symbols'
+
+const SYMBOL_SIZE_PT = 30
+const ARROW_SIZE_PT = 14
+const ARROW_DISTANCE_PT = 20
+const MUTED_LABEL_OPACITY = 0.7
+
+const buildOpacity = mutedOpacity => ['case', ['get', 'isMuted'], mutedOpacity, 1]
+
+const ARROW_STYLE = {
+  iconImage: COURSE_ARROW_IMAGE_KEY,
+  iconSize: ARROW_SIZE_PT / SYMBOL_IMAGE_SIZE_PT,
+  // The offset is multiplied by iconSize and rotates with the image.
+  iconOffset: [0, (-ARROW_DISTANCE_PT * SYMBOL_IMAGE_SIZE_PT) / ARROW_SIZE_PT],
+  iconRotate: ['get', 'courseDeg'],
+  iconRotationAlignment: 'map',
+  iconAllowOverlap: true,
+  iconIgnorePlacement: true
+}
+
+const IMAGE_STYLE = {
+  iconImage: ['get', 'image'],
+  iconSize: SYMBOL_SIZE_PT / SYMBOL_IMAGE_SIZE_PT,
+  iconOpacity: buildOpacity(MUTED_SYMBOL_OPACITY),
+  iconAllowOverlap: true,
+  iconPadding: 0
+}
+
+const OVERLAY_STYLE = {
+  textField: ['get', 'overlay'],
+  textFont: MAP_FONTS,
+  textSize: SYMBOL_SIZE_PT * SYMBOL_OVERLAY_STYLE.fontSizeRatio,
+  textColor: SYMBOL_OVERLAY_STYLE.color,
+  textHaloColor: SYMBOL_OVERLAY_STYLE.haloColor,
+  textHaloWidth: 0.5,
+  textOpacity: buildOpacity(MUTED_LABEL_OPACITY),
+  textAllowOverlap: true,
+  textIgnorePlacement: true
+}
+
+const createLabelStyle = colors => ({
+  textField: ['get', 'id'],
+  textFont: MAP_FONTS,
+  textSize: 11,
+  // In ems. The label starts just outside its own symbol, with which it would otherwise collide.
+  textRadialOffset: 1.5,
+  textVariableAnchor: ['top', 'bottom'],
+  textPadding: 1,
+  textMaxWidth: 20,
+  textColor: colors.onSurface,
+  textHaloColor: colors.background,
+  textHaloWidth: 1.5,
+  textOpacity: buildOpacity(MUTED_LABEL_OPACITY),
+  symbolSortKey: ['get', 'rank']
+})
+
+/**
+ * Draws the stations of the enclosing ShapeSource. Mapbox places the topmost layer first, so the labels lie below the
+ * images and give way to them.
+ */
+export const SymbolLayers = memo(function SymbolLayers({ sourceID }) {
+  const { SymbolLayer } = useServices().map.components
+  const { hasGlyphs } = useContext(MapStyleContext)
+  const { colors } = useTheme()
+  const layers = [
+    hasGlyphs && { name: 'labels', requiredProperty: 'id', style: createLabelStyle(colors) },
+    { name: 'arrows', requiredProperty: 'courseDeg', style: ARROW_STYLE },
+    { name: 'images', requiredProperty: 'image', style: IMAGE_STYLE },
+    hasGlyphs && { name: 'overlays', requiredProperty: 'overlay', style: OVERLAY_STYLE }
+  ].filter(Boolean)
+
+  return layers.map(({ name, requiredProperty, style }) => (
+    <SymbolLayer
+      key={name}
+      id={`${sourceID}-${name}`}
+      sourceID={sourceID}
+      filter={['has', requiredProperty]}
+      style={style}
+    />
+  ))
+})

@@ -1,0 +1,6 @@
+export * from './BaseMap'
+export * from './ClusterLayer'
+export * from './MapButton'
+export * from './PathLayer'
+export * from './StationLayer'
+export * from './UserPositionLayer'
