@@ -1,5 +1,7 @@
+import { createFakeStorage } from './device/storage'
 import { buildFakePurchaseReceipt, parseFakePurchaseToken } from './purchaseReceipts'
 
+const ENTITLEMENT_KEY = 'fakeBilling:entitlement'
 const PLANS = [
   { id: 'monthly', displayPrice: '$2.99', price: 2.99, currencyCode: 'USD' },
   { id: 'yearly', displayPrice: '$19.99', price: 19.99, currencyCode: 'USD' }
@@ -9,9 +11,9 @@ function createBillingError(code) {
   return Object.assign(new Error(`store request failed: ${code}`), { code })
 }
 
-export function createFakeBilling({ plans = PLANS } = {}) {
+/** The subscription is kept in `storage`, so that it outlasts a restart as it does in a real store. */
+export function createFakeBilling({ plans = PLANS, storage = createFakeStorage() } = {}) {
   const subscribers = new Set()
-  let entitlement = null
   let pendingPlan = null
   let purchaseOutcome = 'purchased'
   let failureCode = null
@@ -24,14 +26,21 @@ export function createFakeBilling({ plans = PLANS } = {}) {
     return { plan, purchaseReceipt: buildFakePurchaseReceipt({ plan, expiresAt }) }
   }
 
-  function setEntitlement(nextEntitlement) {
-    entitlement = nextEntitlement
+  function saveEntitlement(entitlement) {
+    return storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement))
+  }
+
+  async function setEntitlement(entitlement) {
+    await saveEntitlement(entitlement)
     subscribers.forEach(onChange => onChange())
   }
 
   async function getEntitlement() {
     requireStore()
-    const isExpired = parseFakePurchaseToken(entitlement?.purchaseReceipt.token)?.expiresAt <= Date.now()
+    const entitlement = JSON.parse(await storage.getItem(ENTITLEMENT_KEY))
+    if (!entitlement) return null
+
+    const isExpired = parseFakePurchaseToken(entitlement.purchaseReceipt.token)?.expiresAt <= Date.now()
     return isExpired ? null : entitlement
   }
 
@@ -49,7 +58,8 @@ export function createFakeBilling({ plans = PLANS } = {}) {
       requireStore()
       if (purchaseOutcome === 'pending') pendingPlan = plan
       if (purchaseOutcome !== 'purchased') throw createBillingError(purchaseOutcome)
-      entitlement = buildEntitlement({ plan })
+      const entitlement = buildEntitlement({ plan })
+      await saveEntitlement(entitlement)
       return entitlement
     },
 
@@ -71,7 +81,11 @@ export function createFakeBilling({ plans = PLANS } = {}) {
     setEntitlement,
     /** Starts or renews a subscription outside the app. */
     startSubscription: (options = {}) => setEntitlement(buildEntitlement(options)),
-    approvePendingPurchase: () => setEntitlement(buildEntitlement({ plan: pendingPlan })),
-    expireSubscription: () => setEntitlement(null)
+    expireSubscription: () => setEntitlement(null),
+
+    async approvePendingPurchase() {
+      if (pendingPlan) await setEntitlement(buildEntitlement({ plan: pendingPlan }))
+      pendingPlan = null
+    }
   }
 }

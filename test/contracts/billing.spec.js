@@ -91,7 +91,7 @@ describe.each([
     const onChange = jest.fn()
     billing.subscribe(onChange)
 
-    driver.approvePendingPurchase()
+    await driver.approvePendingPurchase()
 
     expect(onChange).toHaveBeenCalledTimes(1)
     await expect(billing.getEntitlement()).resolves.toMatchObject({ plan: 'monthly' })
@@ -103,7 +103,7 @@ describe.each([
     const unsubscribe = billing.subscribe(onChange)
 
     unsubscribe()
-    driver.approvePendingPurchase()
+    await driver.approvePendingPurchase()
 
     expect(onChange).not.toHaveBeenCalled()
   })

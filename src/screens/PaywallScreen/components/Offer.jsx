@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Footer } from './Footer'
 import { PlanOptions } from './PlanOptions'
 import { PlansPlaceholder } from './PlansPlaceholder'
-import { purchasePlan, selectBillingOperation } from '../../../store/premium'
+import { purchasePlan, selectBillingFailureCode, selectBillingOperation } from '../../../store/premium'
 import { useStyles } from '../../../styles'
 import { Button, Text } from '../../../ui'
 import { BillingFailureBanner } from '../../../ui/premium'
@@ -16,6 +16,7 @@ export function Offer() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const operation = useSelector(selectBillingOperation)
+  const isPaymentPending = useSelector(selectBillingFailureCode) === 'pending'
   const { status, plans, reloadPlans } = usePlans()
   const [selectedPlanId, setSelectedPlanId] = useState(null)
   const selectedPlan = plans.find(plan => plan.id === selectedPlanId) ?? plans[0]
@@ -35,7 +36,7 @@ export function Offer() {
             <Button
               label={t(`premium.plans.${selectedPlan.id}.subscribe`, { price: selectedPlan.displayPrice })}
               isBusy={operation === 'purchase'}
-              isDisabled={operation === 'restore'}
+              isDisabled={operation === 'restore' || isPaymentPending}
               onPress={() => dispatch(purchasePlan(selectedPlan.id))}
             />
             <Text variant="caption" color="onSurfaceVariant" style={styles.renewalTerms}>

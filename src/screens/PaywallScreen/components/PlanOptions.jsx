@@ -23,7 +23,11 @@ export function PlanOptions({ plans, selectedPlan, onSelect }) {
         <View key={plan.id} style={[styles.option, plan === selectedPlan && styles.selectedOption]}>
           <RadioRow
             title={t(`premium.plans.${plan.id}.name`)}
-            description={describePlan(plan)}
+            description={
+              <Text variant="secondary" color={plan === selectedPlan ? 'onPrimaryContainer' : 'onSurfaceVariant'}>
+                {describePlan(plan)}
+              </Text>
+            }
             trailing={<Text variant="callsign">{plan.displayPrice}</Text>}
             isChecked={plan === selectedPlan}
             disabled={operation !== null}
