@@ -32,7 +32,7 @@ Widepath is running. Ctrl-C stops it.
 async function startComponents(components, signal) {
   const { replay, upstream } = parseFeedOptions(process.argv.slice(2), process.env)
   const captureBytes = replay && readFileSync(replay.capturePath)
-  await assertPortsFree({ ...DEV_BACKEND_PORTS, METRO_PORT, PREVIEW_PORT })
+  await assertPortsFree([...Object.values(DEV_BACKEND_PORTS), METRO_PORT, PREVIEW_PORT])
 
   console.log('Starting the simulator, the Firebase emulators and the relay…')
   const backend = await startBackend({

@@ -48,6 +48,7 @@ async function fetchJavaProcessIds({ host, hubPort }) {
 
 /** Starts the Firebase `emulators` on the ports of `settings`. Their output goes to `logPath`, or a temporary file. */
 export async function startEmulators({ settings, emulators, logPath, signal }) {
+  signal?.throwIfAborted()
   const workDirectory = fs.realpathSync(fs.mkdtempSync(path.join(tmpdir(), 'widepath-')))
   logPath ??= path.join(workDirectory, 'emulators.log')
   const config = buildEmulatorConfig(settings, workDirectory)

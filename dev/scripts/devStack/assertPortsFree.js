@@ -13,12 +13,13 @@ async function isPortFree(port) {
   }
 }
 
-/** Throws an error with one line for each port of `portsByName` that is in use. */
-export async function assertPortsFree(portsByName) {
-  const problems = []
-  for (const [name, port] of Object.entries(portsByName)) {
-    if (await isPortFree(port)) continue
-    problems.push(`Port ${port} (${name}) is in use: stop its process, or change the port in dev/devSettings.js.`)
+/** Throws an error that names each of `ports` that is in use. */
+export async function assertPortsFree(ports) {
+  const busyPorts = []
+  for (const port of ports) {
+    if (!(await isPortFree(port))) busyPorts.push(port)
   }
-  if (problems.length > 0) throw new Error(problems.join('\n'))
+  if (busyPorts.length > 0) {
+    throw new Error(`Ports in use: ${busyPorts.join(', ')}. Stop their processes, or edit dev/devSettings.js.`)
+  }
 }
