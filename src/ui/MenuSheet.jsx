@@ -6,7 +6,8 @@ import { ListRow } from './ListRow'
 import { RadioRow } from './RadioRow'
 import { Text } from './Text'
 
-function MenuSheet({ title, children, ...sheetProps }) {
+/** A sheet with a title above scrolling content. */
+export function MenuSheet({ title, children, ...sheetProps }) {
   const styles = useStyles(createStyles)
   return (
     <BottomSheet {...sheetProps}>
