@@ -1,0 +1,24 @@
+import { TEST_LOGIN } from '../../testLogins'
+import { renderRoot } from '../renderRoot'
+import { PermissionsPanel } from './PermissionsPanel'
+import { PhonePanel } from './PhonePanel'
+
+function Controls(panelProps) {
+  return (
+    <div>
+      <h1>Widepath preview</h1>
+      <p>
+        Stations are simulated and nothing goes on the air. To transmit, enter callsign <b>{TEST_LOGIN.callsign}</b> and
+        passcode <b>{TEST_LOGIN.passcode}</b> under Profile.
+      </p>
+      <PhonePanel {...panelProps} />
+      <PermissionsPanel {...panelProps} />
+    </div>
+  )
+}
+
+/** Renders the controls into the page around the phone's frame, if any. `panelProps` is `{ store, services, phone }`. */
+export async function renderControls(panelProps) {
+  const rootTag = window.parent.document.getElementById('controls')
+  if (rootTag) await renderRoot(() => <Controls {...panelProps} />, rootTag)
+}

@@ -1,0 +1,2 @@
+export * from '../../../dev/preview/phone/presets.js'
+export { launchApp } from './launchApp.js'
