@@ -1,3 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerTncListeners } from './tncListeners'
+import { tncSlice } from './tncSlice'
 
-export const tncDomain = { slice: createSlice({ name: 'tnc', initialState: {}, reducers: {} }) }
+export * from './actions/transmitLine'
+export * from './tncSlice'
+
+export const tncDomain = {
+  slice: tncSlice,
+  persistOptions: { whitelist: ['config', 'autoConnect', 'rfPath'] },
+  registerListeners: registerTncListeners
+}

@@ -1,0 +1,27 @@
+import { encodeAx25Frame, encodeKissFrame } from '@widepath/aprs'
+
+import { getServerNow } from '../../connection'
+import { logPacket, reportWriteFailure, reportWriteSuccess, selectIsTncConnected, selectTncKind } from '../tncSlice'
+
+// After an interrupted write the TNC holds part of a frame, which the next FEND would make it transmit.
+// FESC FESC is an invalid escape, by convention the signal to discard the frame.
+const KISS_ABORT_SEQUENCE = [0xdb, 0xdb]
+
+/** Writes one TNC2 line to the TNC. Resolves once it is written, and rejects otherwise. */
+export const transmitLine =
+  line =>
+  async (dispatch, getState, { tnc }) => {
+    const state = getState()
+    if (!selectIsTncConnected(state)) throw Object.assign(new Error('No TNC is connected'), { code: 'linkLost' })
+
+    const frame = encodeKissFrame(encodeAx25Frame(line))
+    const prefix = state.tnc.hasInterruptedWrite ? KISS_ABORT_SEQUENCE : []
+    try {
+      await tnc[selectTncKind(state)].write(Uint8Array.of(...prefix, ...frame))
+    } catch (error) {
+      dispatch(reportWriteFailure(error.code))
+      throw error
+    }
+    dispatch(reportWriteSuccess())
+    dispatch(logPacket({ direction: 'out', line, loggedAt: getServerNow(getState()) }))
+  }
