@@ -1,3 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerAuthListeners } from './authListeners'
+import { authSlice } from './authSlice'
 
-export const authDomain = { slice: createSlice({ name: 'auth', initialState: {}, reducers: {} }) }
+export { selectPremiumClaimExpiresAt, selectUserId, setIsUserPinned } from './authSlice'
+
+// The Firebase SDK persists the session itself.
+export const authDomain = { slice: authSlice, registerListeners: registerAuthListeners }

@@ -1,3 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerOutboxListeners } from './outboxListeners'
+import { outboxSlice } from './outboxSlice'
 
-export const outboxDomain = { slice: createSlice({ name: 'outbox', initialState: {}, reducers: {} }) }
+export { enqueueAck, enqueueBeacon, enqueueMessage } from './actions/enqueueActions'
+export { cancelOutboxItem, receiveAck } from './actions/itemActions'
+export { reportOutboxStatus, selectOutboxStatus } from './outboxSlice'
+export { selectTransmitAvailability } from './transmitAvailability'
+
+export const outboxDomain = {
+  slice: outboxSlice,
+  persistOptions: { whitelist: ['items', 'nextSequenceNumber'] },
+  registerListeners: registerOutboxListeners
+}

@@ -1,0 +1,104 @@
+import { reducePrecision } from '@widepath/aprs'
+import { MIN_BEACON_GAP_MS, OUTBOX_ITEM_SCHEMA } from '@widepath/domain'
+import { shallowEqual } from 'react-redux'
+import * as v from 'valibot'
+
+import { selectProfile } from '../../profile'
+import { buildItem, getPendingPaths, isPendingOnPath } from '../outboxItems'
+import { addItem, selectItemByReferenceId, selectItems } from '../outboxSlice'
+import { selectTransmitPermission } from '../transmitAvailability'
+import { cancelOutboxItem, expireItem, reportItem } from './itemActions'
+
+// Keeps the persisted queue under 1 MB.
+const MAX_ITEM_COUNT = 1000
+// The radio of the peer may still be keyed when its message has been decoded.
+const RF_ACK_DELAY_MS = 2000
+const QUEUED = { isQueued: true, reason: null }
+
+/** Returns the validated `fields` of a new item, or the `reason` why it cannot be queued. */
+function prepareFields(state, kind, content) {
+  const { blockReason } = selectTransmitPermission(state)
+  if (blockReason) return { reason: blockReason }
+  if (selectItems(state).length >= MAX_ITEM_COUNT) return { reason: 'queueFull' }
+
+  const { callsign, ssid } = selectProfile(state)
+  const { success, output } = v.safeParse(OUTBOX_ITEM_SCHEMA, { kind, callsign, ssid, content })
+  return success ? { fields: output } : { reason: 'invalidContent' }
+}
+
+function selectIdenticalItems(state, { callsign, ssid, content }) {
+  return selectItems(state).filter(
+    item => item.callsign === callsign && item.ssid === ssid && shallowEqual(item.content, content)
+  )
+}
+
+/** Returns, for each of `paths`, the time `gapMs` after the last transmission of `earlierItems`, or 0. */
+function getDueAtByPath(paths, earlierItems, gapMs) {
+  function getDueAt(path) {
+    const sentTimes = earlierItems.map(item => item.deliveries[path]?.sentAt).filter(Boolean)
+    return sentTimes.length === 0 ? 0 : Math.max(...sentTimes) + gapMs
+  }
+  return Object.fromEntries(paths.map(path => [path, getDueAt(path)]))
+}
+
+const appendItem = (fields, referenceId, dueAtByPath) => dispatch => {
+  const item = buildItem(fields, { referenceId, dueAtByPath, queuedAt: Date.now() })
+  dispatch(addItem(item))
+  dispatch(reportItem(item))
+  return QUEUED
+}
+
+/**
+ * Queues a message and returns `{ isQueued, reason }`, as the other two thunks do.
+ * Calling it again with the same `id` retries a message that has ended, and does nothing to a pending one.
+ */
+export const enqueueMessage =
+  ({ id, ...content }) =>
+  (dispatch, getState, { timing }) => {
+    const previousItem = selectItemByReferenceId(getState(), id)
+    if (previousItem && getPendingPaths(previousItem).length > 0) return QUEUED
+
+    const { fields, reason } = prepareFields(getState(), 'message', content)
+    if (reason) return { isQueued: false, reason }
+
+    dispatch(cancelOutboxItem(id))
+    const { allowedPaths } = selectTransmitPermission(getState())
+    const identicalItems = selectIdenticalItems(getState(), fields)
+    return dispatch(
+      appendItem(fields, id, getDueAtByPath(allowedPaths, identicalItems, timing.minRetransmitIntervalMs))
+    )
+  }
+
+/** Queues an ack on the path `source` if the user transmits there, else on the other. Copies of a packet get one ack. */
+export const enqueueAck =
+  ({ source, ...content }) =>
+  (dispatch, getState, { timing }) => {
+    const { fields, reason } = prepareFields(getState(), 'ack', content)
+    if (reason) return { isQueued: false, reason }
+
+    const { allowedPaths } = selectTransmitPermission(getState())
+    const path = allowedPaths.includes(source) ? source : allowedPaths[0]
+    const identicalAcks = selectIdenticalItems(getState(), fields).filter(item => path in item.deliveries)
+    const isRecent = item => isPendingOnPath(item, path) || Date.now() - item.queuedAt < timing.duplicateWindowMs
+    if (identicalAcks.some(isRecent)) return QUEUED
+
+    const dueAtByPath = getDueAtByPath([path], identicalAcks, timing.minRetransmitIntervalMs)
+    if (path === 'rf') dueAtByPath.rf = Math.max(dueAtByPath.rf, Date.now() + RF_ACK_DELAY_MS)
+    return dispatch(appendItem(fields, null, dueAtByPath))
+  }
+
+/** Queues a beacon in place of any that is still waiting. Only the transmitted precision of its position is kept. */
+export const enqueueBeacon =
+  ({ id, ...content }) =>
+  (dispatch, getState) => {
+    const { fields, reason } = prepareFields(getState(), 'beacon', content)
+    if (reason) return { isQueued: false, reason }
+
+    const earlierBeacons = selectItems(getState()).filter(item => item.kind === 'beacon')
+    earlierBeacons.forEach(item => dispatch(expireItem(item)))
+
+    const position = reducePrecision(fields.content, fields.content.ambiguityDigitCount)
+    const { allowedPaths } = selectTransmitPermission(getState())
+    const dueAtByPath = getDueAtByPath(allowedPaths, earlierBeacons, MIN_BEACON_GAP_MS)
+    return dispatch(appendItem({ ...fields, content: { ...fields.content, ...position } }, id, dueAtByPath))
+  }

@@ -1,0 +1,51 @@
+import { setIsUserPinned } from '../auth'
+import { scheduleDeadline, subscribeWithBackoff, syncSubscriptions, watchSelector } from '../effects'
+import { selectProfile } from '../profile'
+import { startEffects } from '../runtime'
+import { receiveRfPacket } from '../tnc'
+import { receiveServerDelivery, runInternetWorker } from './actions/internetActions'
+import { failExpiredItems, failRevokedItems, removeFinishedItems, reportItem } from './actions/itemActions'
+import { recordDigipeat, runRfWorker } from './actions/rfActions'
+import { selectItems } from './outboxSlice'
+import {
+  selectHasServerItems,
+  selectInternetWorkAt,
+  selectNextExpiryAt,
+  selectNextRemovalAt,
+  selectRfWorkAt,
+  selectSubmittedItemIds
+} from './queueSelectors'
+
+function subscribeToDelivery(itemId, { dispatch, extra: { outbox } }) {
+  return subscribeWithBackoff(listener => outbox.subscribeToDelivery(itemId, listener), {
+    onChange({ delivery, isFromCache }) {
+      if (!isFromCache) dispatch(receiveServerDelivery(itemId, delivery))
+    }
+  })
+}
+
+// Other domains persist under their own keys, so a killed app can leave them behind the queue.
+function reportStoredItems(_action, { dispatch, getState }) {
+  selectItems(getState()).forEach(item => dispatch(reportItem(item)))
+}
+
+export function registerOutboxListeners(startListening) {
+  function scheduleThunk(selectDeadlineAt, createThunk) {
+    scheduleDeadline(startListening, { selectDeadlineAt, onDeadline: ({ dispatch }) => dispatch(createThunk()) })
+  }
+
+  startListening({ actionCreator: startEffects, effect: reportStoredItems })
+  startListening({
+    actionCreator: receiveRfPacket,
+    effect: ({ payload }, { dispatch }) => dispatch(recordDigipeat(payload.packet))
+  })
+  watchSelector(startListening, selectProfile, (_profile, { dispatch }) => dispatch(failRevokedItems()))
+  watchSelector(startListening, selectHasServerItems, (hasItems, { dispatch }) => dispatch(setIsUserPinned(hasItems)))
+  syncSubscriptions(startListening, { selectKeys: selectSubmittedItemIds, subscribe: subscribeToDelivery })
+
+  // Expiry is registered first, so that a resumed app fails stale items before a worker takes them.
+  scheduleThunk(selectNextExpiryAt, failExpiredItems)
+  scheduleThunk(selectInternetWorkAt, runInternetWorker)
+  scheduleThunk(selectRfWorkAt, runRfWorker)
+  scheduleThunk(selectNextRemovalAt, removeFinishedItems)
+}

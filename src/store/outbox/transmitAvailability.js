@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { getTransmitPermission } from '@widepath/domain'
+
+import { selectIsOffline } from '../connection'
+import { selectProfile } from '../profile'
+import { selectIsTncConnected } from '../tnc'
+
+export const selectTransmitPermission = createSelector(
+  [selectProfile, selectIsTncConnected],
+  (profile, isTncConnected) => getTransmitPermission({ profile, isTncConnected })
+)
+
+function describePath({ blockReasons, selectedPaths }, path, isReachable) {
+  const reason = blockReasons[path]
+  return { isSelected: selectedPaths.includes(path), isAllowed: reason === null, isReachable, reason }
+}
+
+/** What every send control shows. `onlyPath` names the remaining path when one of two selected paths is blocked. */
+export const selectTransmitAvailability = createSelector(
+  [selectTransmitPermission, selectIsOffline, selectIsTncConnected],
+  (permission, isOffline, isTncConnected) => {
+    const { canTransmit, blockReason, selectedPaths, allowedPaths } = permission
+    return {
+      canTransmit,
+      reason: blockReason,
+      onlyPath: canTransmit && allowedPaths.length < selectedPaths.length ? allowedPaths[0] : null,
+      internet: describePath(permission, 'internet', !isOffline),
+      rf: describePath(permission, 'rf', isTncConnected)
+    }
+  }
+)
