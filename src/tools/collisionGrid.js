@@ -1,4 +1,7 @@
+export const SYMBOL_SIZE_PT = 30
+
 const WORLD_SIZE_AT_ZOOM_0_PT = 512
+const EQUATOR_LENGTH_KM = 40_075
 const MAX_MERCATOR_LAT = 85.05
 
 /** Returns a position's Web Mercator `{ x, y }`, in points at zoom 0. */
@@ -8,6 +11,12 @@ export function projectPosition({ lat, lon }) {
     x: (lon / 360 + 0.5) * WORLD_SIZE_AT_ZOOM_0_PT,
     y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * WORLD_SIZE_AT_ZOOM_0_PT
   }
+}
+
+/** Returns the distance on the ground that the width of a symbol covers at `lat` and `zoom`. */
+export function getSymbolSizeKm(lat, zoom) {
+  const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos((lat * Math.PI) / 180)
+  return (parallelLengthKm * SYMBOL_SIZE_PT) / (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom)
 }
 
 /** Places squares of `sizePt` on a map at `zoom` so that none overlap, in constant time for each. */

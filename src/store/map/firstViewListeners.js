@@ -1,6 +1,6 @@
 import { formatGridKey, getGridSquare } from '@widepath/domain'
 
-import { centerMapOn } from './actions/selectionActions'
+import { centerMapOn } from './actions/cameraActions'
 import { REGION_ZOOM, requestCamera } from './mapSlice'
 import { wrapDegrees } from '../../tools/geodesy'
 import { subscribeWhile, subscribeWithBackoff, watchSelector } from '../effects'
@@ -45,7 +45,7 @@ function searchBusyRegion({ dispatch, extra: { stationFeed } }) {
 export function registerFirstViewListeners(startListening) {
   watchSelector(
     startListening,
-    state => (selectNeedsFirstView(state) ? selectUserPosition(state) : null),
+    state => (selectNeedsFirstView(state) || state.map.isAwaitingPosition ? selectUserPosition(state) : null),
     (position, { dispatch }) => position && dispatch(centerMapOn(position))
   )
   startListening({

@@ -1,9 +1,10 @@
 import { registerMapListeners } from './mapListeners'
 import { mapSlice } from './mapSlice'
 
-export * from './actions/selectionActions'
+export * from './actions/cameraActions'
 export * from './mapSelectors'
 export * from './mapSlice'
+export * from './selectMapStatus'
 
 export const mapDomain = {
   slice: mapSlice,

@@ -15,6 +15,13 @@ const WORLD_VIEWPORT = {
   bounds: { west: -110, south: -60, east: 30, north: 80 }
 }
 
+function stopAutomaticMovement(state) {
+  state.lockedId = null
+  state.cameraRequest = null
+  state.isAwaitingPosition = false
+  state.isViewportChosen = true
+}
+
 export const mapSlice = createSlice({
   name: 'map',
   initialState: {
@@ -26,6 +33,7 @@ export const mapSlice = createSlice({
     selectedId: null,
     lockedId: null,
     cameraRequest: null,
+    isAwaitingPosition: false,
     cellsByKey: {},
     shownCellKeys: null,
     failedCellKeys: []
@@ -48,6 +56,7 @@ export const mapSlice = createSlice({
     /** Records `{ center, zoom, bounds }` once the camera has stopped. */
     setViewport(state, { payload: viewport }) {
       state.viewport = viewport
+      state.cameraRequest = null
       if (viewport.zoom < MIN_STATION_ZOOM) return
       state.cellsByKey = {}
       state.shownCellKeys = null
@@ -58,24 +67,22 @@ export const mapSlice = createSlice({
     },
     /** Opens the station's sheet and locks the camera to it. */
     openStationSheet(state, { payload: stationId }) {
+      stopAutomaticMovement(state)
       state.selectedId = stationId
       state.lockedId = stationId
-      state.isViewportChosen = true
     },
     clearSelection(state) {
       state.selectedId = null
     },
-    /** Ends every automatic camera movement: the lock and the choice of a first view. */
-    unlockCamera(state) {
-      state.lockedId = null
-      state.isViewportChosen = true
+    /** Ends every automatic camera movement: the lock, a pending request and the choice of a first view. */
+    unlockCamera: stopAutomaticMovement,
+    /** Centres the map on the user as soon as their position is known. */
+    awaitUserPosition(state) {
+      state.isAwaitingPosition = true
     },
-    /** Moves the camera to `{ center, zoom }` as soon as the map is mounted. */
+    /** Moves the camera to `{ center, zoom }` as soon as the map is mounted. The request lasts until it stops. */
     requestCamera(state, { payload: cameraRequest }) {
       state.cameraRequest = cameraRequest
-    },
-    clearCameraRequest(state) {
-      state.cameraRequest = null
     },
     /** The previous cells stay on the map until every key of the viewport has arrived. */
     receiveCells(state, { payload: { queryKey, cells } }) {
@@ -102,8 +109,8 @@ export const {
   openStationSheet,
   clearSelection,
   unlockCamera,
+  awaitUserPosition,
   requestCamera,
-  clearCameraRequest,
   receiveCells,
   setHasCellFailure
 } = mapSlice.actions
@@ -113,7 +120,6 @@ export const selectMapFilter = state => state.map.filter
 export const selectSelectedStationId = state => state.map.selectedId
 export const selectLockedStationId = state => state.map.lockedId
 export const selectCameraRequest = state => state.map.cameraRequest
-export const selectIsMapVisible = state => state.map.isActive && state.map.deactivateAt === null
 
 /** The station whose sheet is open or, without a sheet, the one that the camera is locked to. */
 export const selectHighlightedStationId = state => state.map.selectedId ?? state.map.lockedId

@@ -10,7 +10,7 @@ import { getServerNow } from '../connection'
 import { subscribeWithBackoff, syncSubscriptions } from '../effects'
 
 // Each batch copies the collection, reruns its selectors and redraws the map.
-const BATCH_INTERVAL_MS = 400
+export const BATCH_INTERVAL_MS = 400
 
 /** An update is `{ feedKey, stations, loadStatus, range }`; the last two are optional. */
 const applyUpdates = updates => dispatch => {

@@ -1,6 +1,7 @@
 import { registerCacheListeners } from './cacheListeners'
 import { registerFeedListeners } from './feedListeners'
 import { registerRetentionListeners } from './retentionListeners'
+import { registerRfListeners } from './rfListeners'
 import { stationsSlice } from './stationsSlice'
 
 export * from './feedSelectors'
@@ -13,6 +14,7 @@ function registerListeners(startListening) {
   registerCacheListeners(startListening)
   registerFeedListeners(startListening)
   registerRetentionListeners(startListening)
+  registerRfListeners(startListening)
 }
 
 export const stationsDomain = { slice: stationsSlice, registerListeners }

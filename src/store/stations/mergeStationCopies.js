@@ -1,4 +1,4 @@
-import { PROTOCOL_TIMING } from '@widepath/domain'
+import { isDelayedPosition, PROTOCOL_TIMING } from '@widepath/domain'
 
 const FIELDS_BY_REPORT_TIME = {
   positionAt: [
@@ -25,6 +25,12 @@ function copyReport(timeField, source, target) {
   for (const field of [timeField, ...FIELDS_BY_REPORT_TIME[timeField]]) target[field] = source[field]
 }
 
+// An iGate can deliver a position after the radio has already heard the next one.
+function hasSupersededPosition(older, newer) {
+  const latestEntry = newer.recentPositions.at(-1)
+  return latestEntry !== undefined && isDelayedPosition(older.recentPositions, latestEntry)
+}
+
 // The radio and the server each miss packets that the other one hears, so each report is compared separately.
 function mergeReports(older, newer) {
   const merged = {
@@ -35,6 +41,7 @@ function mergeReports(older, newer) {
   for (const timeField of Object.keys(FIELDS_BY_REPORT_TIME)) {
     if (older[timeField] > newer[timeField]) copyReport(timeField, older, merged)
   }
+  if (hasSupersededPosition(older, newer)) copyReport('positionAt', older, merged)
 
   const isGatedCopy = older.source === 'rf' && newer.lastHeardAt - older.rfHeardAt < PROTOCOL_TIMING.duplicateWindowMs
   return isGatedCopy ? { ...merged, source: 'rf', path: older.path } : merged

@@ -3,10 +3,10 @@ import { memo, useContext } from 'react'
 import { MapStyleContext } from './mapContexts'
 import { MAP_FONTS } from './mapFonts'
 import { useTheme } from '../../styles'
+import { SYMBOL_SIZE_PT } from '../../tools/collisionGrid'
 import { useServices } from '../ServicesContext'
 import { COURSE_ARROW_IMAGE_KEY, MUTED_SYMBOL_OPACITY, SYMBOL_IMAGE_SIZE_PT, SYMBOL_OVERLAY_STYLE } from '../symbols'
 
-const SYMBOL_SIZE_PT = 30
 const ARROW_SIZE_PT = 14
 const ARROW_DISTANCE_PT = 20
 const MUTED_LABEL_OPACITY = 0.7

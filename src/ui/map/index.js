@@ -1,6 +1,8 @@
 export * from './BaseMap'
 export * from './ClusterLayer'
+export { buildCoordinates } from './geoJson'
 export * from './MapButton'
+export { DrawAreaContext } from './mapContexts'
 export * from './PathLayer'
 export * from './StationLayer'
 export * from './UserPositionLayer'

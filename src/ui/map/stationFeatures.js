@@ -1,12 +1,11 @@
 import { buildCoordinates, buildFeature, buildFeatureCollection } from './geoJson'
 import { isStationMuted } from '../../store/stations'
 import { containsPosition } from '../../tools/bounds'
-import { createCollisionGrid, projectPosition } from '../../tools/collisionGrid'
+import { createCollisionGrid, projectPosition, SYMBOL_SIZE_PT } from '../../tools/collisionGrid'
 import { getDistanceM } from '../../tools/geodesy'
 import { isStationMoving } from '../../tools/isStationMoving'
 import { getSymbol } from '../symbols/symbols'
 
-export const SYMBOL_SPACING_PT = 30
 const DOT_SPACING_PT = 10
 
 function buildSymbolProperties(station, freshness) {
@@ -38,7 +37,7 @@ function orderByPriority(stations, { selectedId, followedIds, freshness }) {
  * Mapbox's collision detection cannot do this, as it places a symbol's image, overlay, arrow and label separately.
  */
 export function buildStationShape(stations, { drawArea: { zoom, bounds }, selectedId, followedIds, freshness }) {
-  const symbolGrid = createCollisionGrid({ zoom, sizePt: SYMBOL_SPACING_PT })
+  const symbolGrid = createCollisionGrid({ zoom, sizePt: SYMBOL_SIZE_PT })
   const dotGrid = createCollisionGrid({ zoom, sizePt: DOT_SPACING_PT })
   const drawnStations = stations.filter(station => containsPosition(bounds, station))
   const features = []
