@@ -6,57 +6,61 @@ import { buildCell, combineSummaries, summarizeStations } from './cellSummary.js
 const CELL_DEPTH = 3
 const LEAF_LEVEL = MAX_TILE_LEVEL + CELL_DEPTH
 
-function createNode(square, parent) {
-  const stations = square.level === LEAF_LEVEL ? new Map() : null
-  return { square, parent, children: [], stations, summary: null }
+function createNode({ level, columnIndex, rowIndex }, parent) {
+  const stations = level === LEAF_LEVEL ? new Map() : null
+  return { level, columnIndex, rowIndex, parent, quadrants: [null, null, null, null], stations, summary: null }
+}
+
+function getChildren(node) {
+  return node.quadrants.filter(Boolean)
 }
 
 function getSummary(node) {
   node.summary ??= node.stations
     ? summarizeStations(node.stations.values())
-    : combineSummaries(node.children.map(getSummary))
+    : combineSummaries(getChildren(node).map(getSummary))
   return node.summary
 }
 
 function getDescendants(node, depth) {
-  return depth === 0 ? [node] : node.children.flatMap(child => getDescendants(child, depth - 1))
+  return depth === 0 ? [node] : getChildren(node).flatMap(child => getDescendants(child, depth - 1))
 }
 
 function isEmpty(node) {
-  return node.stations ? node.stations.size === 0 : node.children.length === 0
+  return node.stations ? node.stations.size === 0 : getChildren(node).length === 0
 }
 
 /** Aggregates stations into the world view's cells: a quadtree whose nodes cache the summary of their stations. */
 export function createCellIndex() {
   const root = createNode({ level: 0, columnIndex: 0, rowIndex: 0 }, null)
-  const tilesByKey = new Map([[formatGridKey(root.square), root]])
+  const tilesByKey = new Map([[formatGridKey(root), root]])
   const leavesByStationId = new Map()
   const changedTiles = new Set()
 
   function findOrCreateChild(parent, leafSquare) {
-    const level = parent.square.level + 1
+    const level = parent.level + 1
     const columnIndex = leafSquare.columnIndex >> (LEAF_LEVEL - level)
     const rowIndex = leafSquare.rowIndex >> (LEAF_LEVEL - level)
-    let child = parent.children.find(({ square }) => square.columnIndex === columnIndex && square.rowIndex === rowIndex)
-    if (!child) {
-      child = createNode({ level, columnIndex, rowIndex }, parent)
-      parent.children = parent.children.concat(child)
-      if (level <= MAX_TILE_LEVEL) tilesByKey.set(formatGridKey(child.square), child)
+    const quadrantIndex = 2 * (rowIndex % 2) + (columnIndex % 2)
+    if (!parent.quadrants[quadrantIndex]) {
+      const child = createNode({ level, columnIndex, rowIndex }, parent)
+      parent.quadrants[quadrantIndex] = child
+      if (level <= MAX_TILE_LEVEL) tilesByKey.set(formatGridKey(child), child)
     }
-    return child
+    return parent.quadrants[quadrantIndex]
   }
 
   function findOrCreateLeaf(position) {
     const leafSquare = getGridSquare(position, LEAF_LEVEL)
     let node = root
-    while (node.square.level < LEAF_LEVEL) node = findOrCreateChild(node, leafSquare)
+    while (node.level < LEAF_LEVEL) node = findOrCreateChild(node, leafSquare)
     return node
   }
 
   function invalidateBranch(leaf) {
     for (let node = leaf; node; node = node.parent) {
       node.summary = null
-      if (node.square.level <= MAX_TILE_LEVEL) changedTiles.add(node)
+      if (node.level <= MAX_TILE_LEVEL) changedTiles.add(node)
     }
   }
 
@@ -64,8 +68,8 @@ export function createCellIndex() {
     leaf.stations.delete(stationId)
     invalidateBranch(leaf)
     for (let node = leaf; node.parent && isEmpty(node); node = node.parent) {
-      node.parent.children = node.parent.children.filter(child => child !== node)
-      tilesByKey.delete(formatGridKey(node.square))
+      node.parent.quadrants[node.parent.quadrants.indexOf(node)] = null
+      tilesByKey.delete(formatGridKey(node))
     }
   }
 
@@ -88,18 +92,16 @@ export function createCellIndex() {
     if (previousLeaf && previousLeaf !== leaf) removeFromLeaf(previousLeaf, station.id)
   }
 
-  /** Returns the occupied cells of a tile, ordered by id. */
+  /** Returns the occupied cells of a tile, in a fixed order. */
   function getCells(tileKey) {
     const tile = tilesByKey.get(tileKey)
     if (!tile) return []
-    return getDescendants(tile, CELL_DEPTH)
-      .map(node => buildCell(node.square, getSummary(node)))
-      .sort((first, second) => (first.id < second.id ? -1 : 1))
+    return getDescendants(tile, CELL_DEPTH).map(node => buildCell(node, getSummary(node)))
   }
 
   /** Returns the keys of the tiles in which a station was set or removed since the previous call. */
   function takeChangedTileKeys() {
-    const tileKeys = Array.from(changedTiles, tile => formatGridKey(tile.square))
+    const tileKeys = Array.from(changedTiles, tile => formatGridKey(tile))
     changedTiles.clear()
     return tileKeys
   }

@@ -12,15 +12,22 @@ function getDuplicateDigest(packet) {
   return hash('sha256', getDuplicateKey(packet), 'base64url').slice(0, DIGEST_LENGTH)
 }
 
-/** Parses and queues lines, and hands them out as `{ packet, receivedAt, sequenceNumber }` without duplicates. */
+// The payload of a message starts with a colon, so most lines are excluded without parsing.
+function isMessageLine(line) {
+  return line.includes('::') && parsePacket(line)?.type === 'message'
+}
+
+/**
+ * Queues lines, and returns them as `{ packet, receivedAt, sequenceNumber }` without duplicates.
+ * They are parsed when they leave the queue, since a parsed packet takes several times the memory of its line.
+ */
 export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger }) {
   const queue = createPacketQueue(queueCapacity)
   const duplicateFilter = createDuplicateFilter(duplicateWindowMs, { minKeyCount: HANDOVER_KEY_COUNT })
-  let packetCount = 0
+  let lineCount = 0
 
   function receiveLine(line, receivedAt) {
-    const packet = parsePacket(line)
-    if (packet) queue.addEntry({ packet, receivedAt, sequenceNumber: packetCount++ })
+    queue.addEntry({ line, receivedAt, sequenceNumber: lineCount++, isMessage: isMessageLine(line) })
   }
 
   // Duplicates are removed on the way out, because a successor queues packets before it has its predecessor's keys.
@@ -29,7 +36,8 @@ export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger })
     if (droppedCount > 0) logger.warn('Packet queue overflowed', { droppedCount, queueCapacity })
     return queue
       .takeEntries(maxCount)
-      .filter(({ packet, receivedAt }) => duplicateFilter.acceptKey(getDuplicateDigest(packet), receivedAt))
+      .map(({ line, receivedAt, sequenceNumber }) => ({ packet: parsePacket(line), receivedAt, sequenceNumber }))
+      .filter(({ packet, receivedAt }) => packet && duplicateFilter.acceptKey(getDuplicateDigest(packet), receivedAt))
   }
 
   return {

@@ -2,8 +2,8 @@
 const DROP_FRACTION = 0.01
 
 /**
- * Holds `{ packet, receivedAt }` entries until they are stored. Messages and acks leave first and are never dropped.
- * Beyond `capacity` other packets, the oldest of those are dropped.
+ * Holds entries until they are stored. Those with `isMessage` (messages and acks) leave first and are never dropped.
+ * Beyond `capacity` other entries, the oldest of those are dropped.
  */
 export function createPacketQueue(capacity) {
   const messageEntries = []
@@ -12,7 +12,7 @@ export function createPacketQueue(capacity) {
 
   return {
     addEntry(entry) {
-      if (entry.packet.message) {
+      if (entry.isMessage) {
         messageEntries.push(entry)
         return
       }

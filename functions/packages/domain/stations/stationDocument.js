@@ -1,11 +1,11 @@
-import { createStation } from './station.js'
+import { copyStation, createStation } from './station.js'
 import { getStationQueryKeys } from './stationKeys.js'
 
 const TIME_FIELDS = ['lastHeardAt', 'positionAt', 'statusAt', 'weatherAt', 'telemetryAt']
 
 /** Returns the fields of the station's Firestore document. */
 export function serializeStation(station) {
-  const fields = { ...station, ...getStationQueryKeys(station) }
+  const fields = Object.assign(copyStation(station), getStationQueryKeys(station))
   for (const name of TIME_FIELDS) fields[name] = station[name] === null ? null : new Date(station[name])
   // Firestore refuses nested arrays, which the definition's coefficients are.
   fields.telemetryDefinition = station.telemetryDefinition && JSON.stringify(station.telemetryDefinition)
