@@ -1,3 +1,7 @@
+import { createBleTransport } from './bleTransport'
+import { createTransport } from './createTransport'
+import { openTcpConnection } from './tcpConnection'
+
 export function createTncTransports() {
-  return {}
+  return { ble: createBleTransport(), tcp: createTransport(openTcpConnection) }
 }
