@@ -2,6 +2,7 @@ import { TEST_LOGIN } from '../../testLogins'
 import { renderRoot } from '../renderRoot'
 import { PermissionsPanel } from './PermissionsPanel'
 import { PhonePanel } from './PhonePanel'
+import { StorePanel } from './StorePanel'
 
 function Controls(panelProps) {
   return (
@@ -13,6 +14,7 @@ function Controls(panelProps) {
       </p>
       <PhonePanel {...panelProps} />
       <PermissionsPanel {...panelProps} />
+      <StorePanel {...panelProps} />
     </div>
   )
 }
