@@ -15,6 +15,8 @@ const { firebase } = connectEmulators(
   { ...DEV_BACKEND_SETTINGS, host: hostname },
   { authPersistence: createAuthPersistence() }
 )
-const { App } = startApp({ ...createServices(firebase), billing: createFakeBilling(), push: createFakePush() })
+const services = createServices(firebase)
+const billing = createFakeBilling({ storage: services.storage })
+const { App } = startApp({ ...services, billing, push: createFakePush() })
 
 AppRegistry.registerComponent(appManifest.name, () => App)
