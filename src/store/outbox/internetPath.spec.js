@@ -237,6 +237,15 @@ describe('receiveAck', () => {
     expect(getStatusReport(store, 'm1').status).toBe(expected)
   })
 
+  it('ends a retry that is still queued when the first attempt is acked late', async () => {
+    services.outbox.updateDelivery(await submitMessage(), { status: 'failed', failureReason: 'noAck' })
+    queueMessage(store)
+
+    store.dispatch(receiveAck({ peer: 'Q2DEF', msgNo: '1', isRejection: false }))
+
+    expect(getStatusReport(store, 'm1').status).toBe('acked')
+  })
+
   it('ignores an ack for a message that has not left the phone', async () => {
     await setIsOnline(false)
     queueMessage(store)

@@ -39,22 +39,25 @@ export const cancelOutboxItem = id => (dispatch, getState) => {
   dispatch(failPaths(item.id, getPendingPaths(item), 'cancelled'))
 }
 
-function isAnsweredBy(item, { stationId, peer, msgNo }) {
-  return (
-    item.content.msgNo === msgNo &&
-    item.content.addressee === normalizeStationId(peer) &&
-    formatStationId(item) === stationId &&
-    Object.values(item.deliveries).some(delivery => delivery.wasAttempted)
+const wasAttempted = item => Object.values(item.deliveries).some(delivery => delivery.wasAttempted)
+
+/** A message that the user retried has several items. An answer to any of them ends the latest. */
+function findAnsweredItem(state, { peer, msgNo }) {
+  const matchingItems = selectItems(state).filter(
+    item =>
+      item.kind === 'message' &&
+      item.content.msgNo === msgNo &&
+      item.content.addressee === normalizeStationId(peer) &&
+      formatStationId(item) === selectOwnStationId(state)
   )
+  return matchingItems.some(wasAttempted) ? matchingItems[matchingItems.length - 1] : null
 }
 
 /** Applies an ack or rej that is addressed to the user's station. It ends the message on both paths. */
 export const receiveAck =
   ({ peer, msgNo, isRejection = false }) =>
   (dispatch, getState) => {
-    const stationId = selectOwnStationId(getState())
-    const messages = selectItems(getState()).filter(item => item.kind === 'message')
-    const message = messages.findLast(item => isAnsweredBy(item, { stationId, peer, msgNo }))
+    const message = findAnsweredItem(getState(), { peer, msgNo })
     if (!message || buildStatusReport(message).status === 'acked') return
 
     const outcome = buildAnsweredDelivery({ isRejection })
