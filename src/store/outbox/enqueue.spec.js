@@ -3,7 +3,13 @@ import { addListener } from '@reduxjs/toolkit'
 import { enqueueAck, reportOutboxStatus } from './index'
 import { selectItems, setItems } from './outboxSlice'
 import { flushStorage } from '../../../test/support/createTestStore'
-import { queueBeacon, queueMessage, runDueWork, startOperatorStore } from '../../../test/support/outbox/outboxStore'
+import {
+  getStatusReport,
+  queueBeacon,
+  queueMessage,
+  runDueWork,
+  startOperatorStore
+} from '../../../test/support/outbox/outboxStore'
 
 const queueAck = store => store.dispatch(enqueueAck({ addressee: 'Q2DEF', ackId: '9', source: 'internet' }))
 
@@ -64,5 +70,60 @@ describe('a queue of 999 messages of the maximum size', () => {
     await flushStorage(app.store)
 
     expect(Buffer.byteLength(await app.services.storage.getItem('persist:outbox'))).toBeLessThan(1_000_000)
+  })
+})
+
+describe('enqueueAck', () => {
+  it.each([
+    [2000, 1],
+    [30_500, 1],
+    [63_000, 2]
+  ])('called again after %i ms has by then submitted %i acks', async (elapsedMs, expectedCount) => {
+    const { store, services } = await startOperatorStore()
+    const ack = { addressee: 'Q2DEF', ackId: '9', source: 'internet' }
+    store.dispatch(enqueueAck(ack))
+    await jest.advanceTimersByTimeAsync(elapsedMs)
+
+    store.dispatch(enqueueAck(ack))
+    await runDueWork()
+
+    expect(services.outbox.getSubmittedItems()).toHaveLength(expectedCount)
+  })
+})
+
+describe('enqueueBeacon', () => {
+  it.each([
+    [59_000, 'sent'],
+    [60_000, 'failed']
+  ])('reports a beacon that waited %i ms for a connection as %s', async (offlineMs, expected) => {
+    const { store, services } = await startOperatorStore()
+    services.network.setValue(false)
+    queueBeacon(store, 'b1')
+    await jest.advanceTimersByTimeAsync(offlineMs)
+
+    services.network.setValue(true)
+    await runDueWork()
+
+    expect(getStatusReport(store, 'b1').status).toBe(expected)
+  })
+
+  it('replaces a beacon that is still waiting', async () => {
+    const { store, services } = await startOperatorStore()
+    services.network.setValue(false)
+    queueBeacon(store, 'b1', { lat: 47 })
+    queueBeacon(store, 'b2', { lat: 48 })
+
+    services.network.setValue(true)
+    await runDueWork()
+
+    expect(services.outbox.getSubmittedItems()).toMatchObject([{ content: { lat: 48 } }])
+  })
+
+  it('gives the server only the centre of the ambiguity cell', async () => {
+    const { store, services } = await startOperatorStore()
+    queueBeacon(store, 'b1', { lat: 48.123456, lon: 11.987654, ambiguityDigitCount: 4 })
+    await runDueWork()
+
+    expect(services.outbox.getSubmittedItems()).toMatchObject([{ content: { lat: 48.5, lon: 11.5 } }])
   })
 })

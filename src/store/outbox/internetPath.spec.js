@@ -1,18 +1,17 @@
 import { HOUR_MS } from '@widepath/domain'
 
 import { flushStorage, restartTestStore } from '../../../test/support/createTestStore'
-import {
-  getStatusReport,
-  queueBeacon,
-  queueMessage,
-  runDueWork,
-  startOperatorStore
-} from '../../../test/support/outbox/outboxStore'
+import { getStatusReport, queueMessage, runDueWork, startOperatorStore } from '../../../test/support/outbox/outboxStore'
 import { updateProfile } from '../profile'
-import { cancelOutboxItem, enqueueAck, receiveAck } from './index'
+import { cancelOutboxItem, receiveAck } from './index'
 
 let store
 let services
+
+function setApp(app) {
+  store = app.store
+  services = app.services
+}
 
 const getSubmittedContents = () => services.outbox.getSubmittedItems().map(item => item.content)
 
@@ -24,7 +23,7 @@ async function submitMessage() {
 
 async function restartApp() {
   const { auth, outbox } = services
-  ;({ store, services } = await restartTestStore({ store, services }, { services: { auth, outbox } }))
+  setApp(await restartTestStore({ store, services }, { services: { auth, outbox } }))
   await runDueWork()
 }
 
@@ -33,9 +32,7 @@ async function setIsOnline(isOnline) {
   await runDueWork()
 }
 
-beforeEach(async () => {
-  ;({ store, services } = await startOperatorStore())
-})
+beforeEach(async () => setApp(await startOperatorStore()))
 
 describe('a message', () => {
   it('stays queued until the server has sent it', async () => {
@@ -253,54 +250,5 @@ describe('receiveAck', () => {
     store.dispatch(receiveAck({ peer: 'Q2DEF', msgNo: '1', isRejection: false }))
 
     expect(getStatusReport(store, 'm1').status).toBe('queued')
-  })
-})
-
-describe('enqueueAck', () => {
-  it.each([
-    [2000, 1],
-    [30_500, 1],
-    [63_000, 2]
-  ])('called again after %i ms has by then submitted %i acks', async (elapsedMs, expectedCount) => {
-    const ack = { addressee: 'Q2DEF', ackId: '9', source: 'internet' }
-    store.dispatch(enqueueAck(ack))
-    await jest.advanceTimersByTimeAsync(elapsedMs)
-
-    store.dispatch(enqueueAck(ack))
-    await runDueWork()
-
-    expect(getSubmittedContents()).toHaveLength(expectedCount)
-  })
-})
-
-describe('a beacon', () => {
-  it.each([
-    [59_000, 'sent'],
-    [60_000, 'failed']
-  ])('that waited %i ms for a connection is %s', async (offlineMs, expected) => {
-    await setIsOnline(false)
-    queueBeacon(store, 'b1')
-    await jest.advanceTimersByTimeAsync(offlineMs)
-
-    await setIsOnline(true)
-
-    expect(getStatusReport(store, 'b1').status).toBe(expected)
-  })
-
-  it('replaces one that is still waiting', async () => {
-    await setIsOnline(false)
-    queueBeacon(store, 'b1', { lat: 47 })
-    queueBeacon(store, 'b2', { lat: 48 })
-
-    await setIsOnline(true)
-
-    expect(getSubmittedContents()).toMatchObject([{ lat: 48 }])
-  })
-
-  it('gives the server only the centre of its ambiguity cell', async () => {
-    queueBeacon(store, 'b1', { lat: 48.123456, lon: 11.987654, ambiguityDigitCount: 4 })
-    await runDueWork()
-
-    expect(getSubmittedContents()).toMatchObject([{ lat: 48.5, lon: 11.5 }])
   })
 })

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@widepath/domain'
 
+import { connectFakeTnc, TCP_TNC_CONFIG } from '../../../dev/fakes/connectFakeTnc'
 import { restartTestStore } from '../../../test/support/createTestStore'
 import {
   getStatusReport,
@@ -9,7 +10,7 @@ import {
   startOperatorStore
 } from '../../../test/support/outbox/outboxStore'
 import { updateProfile } from '../profile'
-import { connectTnc, disconnectTnc } from '../tnc'
+import { disconnectTnc } from '../tnc'
 import { cancelOutboxItem, enqueueAck, receiveAck, selectTransmitAvailability } from './index'
 
 const MESSAGE_LINE = 'Q1ABC-7>APZWDP,WIDE1-1,WIDE2-1::Q2DEF    :hello{1'
@@ -19,16 +20,11 @@ let store
 let services
 let writeOffsetsSec
 
-async function connectFakeTnc() {
-  store.dispatch(connectTnc({ kind: 'tcp', host: 'tnc.local', port: 8001 }))
-  await runDueWork()
-}
-
 async function startStation(profileChanges) {
   const app = await startOperatorStore(profileChanges)
   store = app.store
   services = app.services
-  await connectFakeTnc()
+  await connectFakeTnc(store, TCP_TNC_CONFIG)
 
   const { write } = services.tnc.tcp
   const startedAt = Date.now()
@@ -116,7 +112,7 @@ describe('RF without a passcode or a network', () => {
     store.dispatch(disconnectTnc())
     await jest.advanceTimersByTimeAsync(600_000)
 
-    await connectFakeTnc()
+    await connectFakeTnc(store, TCP_TNC_CONFIG)
     await jest.advanceTimersByTimeAsync(30_000)
 
     expect(writeOffsetsSec).toEqual([600, 603, 606])
@@ -127,7 +123,7 @@ describe('RF without a passcode or a network', () => {
     store.dispatch(disconnectTnc())
     await jest.advanceTimersByTimeAsync(600_000)
 
-    await connectFakeTnc()
+    await connectFakeTnc(store, TCP_TNC_CONFIG)
     await jest.advanceTimersByTimeAsync(HOUR_MS)
 
     expect(writeOffsetsSec).toEqual([0, 600, 632, 688])
