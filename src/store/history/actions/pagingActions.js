@@ -1,0 +1,42 @@
+import { getServerNow } from '../../connection'
+import { getHistoryCutoffAt, selectHistoryLog, selectHistoryStatus } from '../historySelectors'
+import { receiveOlderPackets, setPageStatus } from '../historySlice'
+import { formatLogKey, LOG_KINDS } from '../logKinds'
+
+// The largest packet query that the rules allow. It covers almost 7 days at one packet every 5 minutes.
+const MAX_CHART_PACKET_COUNT = 2000
+
+/** Extends a partial history back to `sinceAt`, or until it has `maxPacketCount` packets. */
+const extendHistory =
+  (stationId, { sinceAt, maxPacketCount }) =>
+  async (dispatch, getState, { stationFeed }) => {
+    const { serverPackets, completeSinceAt } = selectHistoryLog(getState(), stationId)
+    const limit = maxPacketCount - serverPackets.length
+    if (limit <= 0 || completeSinceAt <= sinceAt) return
+
+    const logKey = formatLogKey('history', stationId)
+    const before = serverPackets.at(-1)
+    const filter = { stationId, before, limit, sinceAt: Math.max(sinceAt, getHistoryCutoffAt(getState())) }
+    dispatch(setPageStatus({ logKey, pageStatus: 'loading' }))
+    await stationFeed.fetchPackets(filter).then(
+      packets => dispatch(receiveOlderPackets({ logKey, packets, sinceAt, limit, before })),
+      () => dispatch(setPageStatus({ logKey, pageStatus: 'failed' }))
+    )
+  }
+
+/** Loads the next page. It does nothing unless the history's status is 'partial'. */
+export const loadOlderPackets = stationId => async (dispatch, getState) => {
+  if (selectHistoryStatus(getState(), stationId) !== 'partial') return
+  const { sinceAt, serverPackets } = selectHistoryLog(getState(), stationId)
+  const { pageSize, maxPacketCount } = LOG_KINDS.history
+  await dispatch(
+    extendHistory(stationId, { sinceAt, maxPacketCount: Math.min(serverPackets.length + pageSize, maxPacketCount) })
+  )
+}
+
+/** Loads the packets of the last `durationMs` in one query. It does nothing unless the status is 'partial'. */
+export const loadChartPackets = (stationId, durationMs) => async (dispatch, getState) => {
+  if (selectHistoryStatus(getState(), stationId) !== 'partial') return
+  const sinceAt = Math.max(selectHistoryLog(getState(), stationId).sinceAt, getServerNow(getState()) - durationMs)
+  await dispatch(extendHistory(stationId, { sinceAt, maxPacketCount: MAX_CHART_PACKET_COUNT }))
+}

@@ -1,0 +1,88 @@
+import { createSlice, original } from '@reduxjs/toolkit'
+import { getPacketStationId } from '@widepath/domain'
+
+import { limitRfPackets } from './limitRfPackets'
+import { formatLogKey, LOG_KINDS } from './logKinds'
+import { appendOlderPackets, createLog, mergeNewestPackets, prependRfPacket, truncateLog } from './packetLog'
+import { acceptRfPacket } from '../stations'
+
+// A closed log is retained, so that reopening it works offline and reads only the newer packets.
+const MAX_CLOSED_LOG_COUNT = 30
+const MAX_CLOSED_LOG_PACKET_COUNT = 500
+
+// Immer would create a draft of every packet that `getNextLog` reads.
+function updateLog(state, logKey, getNextLog) {
+  const log = original(state).logByKey[logKey]
+  if (log) state.logByKey[logKey] = getNextLog(log)
+}
+
+function archiveRfPacket(state, { payload: { packet, receivedAt } }) {
+  if (!packet.isArchivable) return
+  const { rfPackets } = original(state)
+  const stationId = getPacketStationId(packet)
+  const id = (rfPackets[0]?.id ?? 0) + 1
+  const rfPacket = { id, stationId, raw: packet.raw, type: packet.type, source: 'rf', receivedAt }
+  state.rfPackets = limitRfPackets([rfPacket, ...rfPackets])
+  for (const kind of Object.keys(LOG_KINDS)) {
+    updateLog(state, formatLogKey(kind, stationId), log => prependRfPacket(log, rfPacket))
+  }
+}
+
+export const historySlice = createSlice({
+  name: 'history',
+  // `consumers` has one `{ kind, stationId }` for each acquisition. `closedKeys` starts with the latest closed log.
+  initialState: { consumers: [], logByKey: {}, closedKeys: [], rfPackets: [], retryCount: 0 },
+  reducers: {
+    acquireLog(state, { payload: consumer }) {
+      state.consumers.push(consumer)
+    },
+    releaseLog(state, { payload: { kind, stationId } }) {
+      const index = state.consumers.findIndex(consumer => consumer.kind === kind && consumer.stationId === stationId)
+      if (index >= 0) state.consumers.splice(index, 1)
+    },
+    /** Reopens every packet listener now, without waiting for its backoff delay. */
+    retryHistory(state) {
+      state.retryCount += 1
+    },
+    openLog(state, { payload: { logKey, ...scope } }) {
+      const { logByKey, rfPackets } = original(state)
+      state.logByKey[logKey] = createLog(scope, logByKey[logKey], rfPackets)
+      state.closedKeys = state.closedKeys.filter(closedKey => closedKey !== logKey)
+    },
+    closeLog(state, { payload: logKey }) {
+      updateLog(state, logKey, log => truncateLog(log, MAX_CLOSED_LOG_PACKET_COUNT))
+      state.closedKeys.unshift(logKey)
+      for (const evictedKey of state.closedKeys.splice(MAX_CLOSED_LOG_COUNT)) delete state.logByKey[evictedKey]
+    },
+    receiveNewestPackets(state, { payload: { logKey, ...result } }) {
+      updateLog(state, logKey, log => ({ ...mergeNewestPackets(log, result), loadStatus: 'loaded' }))
+    },
+    reportListenerFailure(state, { payload: logKey }) {
+      updateLog(state, logKey, log => ({ ...log, loadStatus: 'failed' }))
+    },
+    receiveOlderPackets(state, { payload: { logKey, ...page } }) {
+      updateLog(state, logKey, log => ({ ...appendOlderPackets(log, page), pageStatus: 'idle' }))
+    },
+    setPageStatus(state, { payload: { logKey, pageStatus } }) {
+      updateLog(state, logKey, log => ({ ...log, pageStatus }))
+    }
+  }
+})
+
+const { acquireLog, releaseLog } = historySlice.actions
+
+export const {
+  retryHistory,
+  openLog,
+  closeLog,
+  receiveNewestPackets,
+  reportListenerFailure,
+  receiveOlderPackets,
+  setPageStatus
+} = historySlice.actions
+
+/** A station's history or trail is live from an acquisition until its release. */
+export const acquireHistory = stationId => acquireLog({ kind: 'history', stationId })
+export const releaseHistory = stationId => releaseLog({ kind: 'history', stationId })
+export const acquireTrail = stationId => acquireLog({ kind: 'trail', stationId })
+export const releaseTrail = stationId => releaseLog({ kind: 'trail', stationId })
