@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StatusBar } from 'react-native'
+import { ScrollView, StatusBar } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useStyles, useTheme } from '../../styles'
@@ -12,20 +12,24 @@ export function CrashScreen({ resetErrorBoundary }) {
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('crash.title')}
-        description={t('crash.description')}
-        action={{ label: t('crash.recover'), onPress: () => resetErrorBoundary() }}
-      />
-      <Text variant="caption" color="onSurfaceVariant" style={styles.reportNotice}>
-        {t('crash.reportNotice')}
-      </Text>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          isInline
+          icon="alert-circle-outline"
+          title={t('crash.title')}
+          description={t('crash.description')}
+          action={{ label: t('crash.recover'), onPress: () => resetErrorBoundary() }}
+        />
+        <Text variant="caption" color="onSurfaceVariant" style={styles.reportNotice}>
+          {t('crash.reportNotice')}
+        </Text>
+      </ScrollView>
     </SafeAreaView>
   )
 }
 
 const createStyles = ({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  reportNotice: { paddingHorizontal: space * 4, paddingVertical: space * 2, textAlign: 'center' }
+  content: { flexGrow: 1, justifyContent: 'center' },
+  reportNotice: { paddingHorizontal: space * 4, paddingBottom: space * 2, textAlign: 'center' }
 })

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux'
 
 import { selectBillingOperation } from '../../../store/premium'
 import { useStyles } from '../../../styles'
-import { RadioRow, Text } from '../../../ui'
 import { getYearlySaving } from '../getYearlySaving'
+import { PlanOption } from './PlanOption'
 
 export function PlanOptions({ plans, selectedPlan, onSelect }) {
   const styles = useStyles(createStyles)
@@ -20,34 +20,19 @@ export function PlanOptions({ plans, selectedPlan, onSelect }) {
   return (
     <View role="radiogroup" aria-label={t('premium.plans.label')} style={styles.options}>
       {plans.map(plan => (
-        <View key={plan.id} style={[styles.option, plan === selectedPlan && styles.selectedOption]}>
-          <RadioRow
-            title={t(`premium.plans.${plan.id}.name`)}
-            description={
-              <Text variant="secondary" color={plan === selectedPlan ? 'onPrimaryContainer' : 'onSurfaceVariant'}>
-                {describePlan(plan)}
-              </Text>
-            }
-            trailing={<Text variant="callsign">{plan.displayPrice}</Text>}
-            isChecked={plan === selectedPlan}
-            disabled={operation !== null}
-            onPress={() => onSelect(plan.id)}
-          />
-        </View>
+        <PlanOption
+          key={plan.id}
+          plan={plan}
+          description={describePlan(plan)}
+          isSelected={plan === selectedPlan}
+          disabled={operation !== null}
+          onPress={() => onSelect(plan.id)}
+        />
       ))}
     </View>
   )
 }
 
-const createStyles = ({ colors, space, sizes }) => ({
-  options: { gap: space * 1.5 },
-  // Border and padding have the same sum in both states, so that selecting an option moves nothing.
-  option: {
-    padding: 1,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    borderRadius: sizes.cardRadius,
-    overflow: 'hidden'
-  },
-  selectedOption: { padding: 0, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer }
+const createStyles = ({ space }) => ({
+  options: { gap: space * 1.5 }
 })
