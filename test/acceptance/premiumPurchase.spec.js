@@ -1,0 +1,43 @@
+import { getAdminFirestore } from '../support/backend'
+import { launchApp } from '../support/browser'
+
+// Runs in the page.
+function openSettings() {
+  window.widepath.store.dispatch({ type: 'runtime/requestRoute', payload: { name: 'Settings' } })
+}
+
+async function launchAndSubscribe() {
+  const app = await launchApp()
+  await app.page.evaluate(openSettings)
+  await app.getByText('Free plan').tap()
+  await app.getByText('Monthly').tap()
+  await app.getByRole('button', { name: 'Subscribe for $2.99 a month' }).tap()
+  await expect(app.getByText('Premium is on. Thank you!')).toBeVisible()
+  return app
+}
+
+describe('a purchase without a callsign', () => {
+  it('is recorded by the server without its token', async () => {
+    await launchAndSubscribe()
+
+    const { docs } = await getAdminFirestore().collection('entitlements').orderBy('verifiedAt', 'desc').limit(1).get()
+
+    expect(docs[0].data()).toEqual({
+      store: 'appStore',
+      plan: 'monthly',
+      isTestPurchase: true,
+      expiresAt: expect.anything(),
+      verifiedAt: expect.anything()
+    })
+  })
+
+  it('stays active after a restart without a connection', async () => {
+    const app = await launchAndSubscribe()
+
+    await app.phone.setConnected(false)
+    await app.restart()
+    await app.page.evaluate(openSettings)
+
+    await expect(app.getByText('Premium is active')).toBeVisible()
+  })
+})
