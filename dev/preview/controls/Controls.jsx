@@ -3,18 +3,20 @@ import { renderRoot } from '../renderRoot'
 import { PermissionsPanel } from './PermissionsPanel'
 import { PhonePanel } from './PhonePanel'
 import { StorePanel } from './StorePanel'
+import { SystemPanel } from './SystemPanel'
 
 function Controls(panelProps) {
   return (
     <div>
       <h1>Widepath preview</h1>
       <p>
-        Stations are simulated and nothing goes on the air. To transmit, enter callsign <b>{TEST_LOGIN.callsign}</b> and
-        passcode <b>{TEST_LOGIN.passcode}</b> under Profile.
+        Nothing goes on the air. To transmit to the simulator, enter callsign <b>{TEST_LOGIN.callsign}</b> and passcode{' '}
+        <b>{TEST_LOGIN.passcode}</b> under Profile.
       </p>
       <PhonePanel {...panelProps} />
       <PermissionsPanel {...panelProps} />
       <StorePanel {...panelProps} />
+      <SystemPanel {...panelProps} />
     </div>
   )
 }

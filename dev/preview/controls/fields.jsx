@@ -31,6 +31,15 @@ export function SelectField({ label, value, labelsByValue, onChange }) {
   )
 }
 
+export function OutputField({ label, children }) {
+  return (
+    <label className="field">
+      {label}
+      <output>{children ?? 'None'}</output>
+    </label>
+  )
+}
+
 export function ButtonRow({ children }) {
   return <div className="buttons">{children}</div>
 }

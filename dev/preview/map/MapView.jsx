@@ -8,7 +8,8 @@ import { buildMapState, dispatchPress, getVisibleBounds } from './mapEvents'
 import { useMapEvent } from './useMapEvent'
 import { useMapInstance } from './useMapInstance'
 
-const BASEMAP_LOAD_EVENT = 'basemapload'
+// phone.css hides this element on an inactive tab.
+const CONTAINER_DATA_SET = { mapContainer: '' }
 
 function Basemap({ styleURL, styleJSON }) {
   const { map } = useContext(MapContext)
@@ -18,10 +19,6 @@ function Basemap({ styleURL, styleJSON }) {
     const [lowestAppLayerId] = map.getLayersOrder()
     layers.forEach(layer => map.addLayer(layer, lowestAppLayerId))
     return () => layers.forEach(layer => map.removeLayer(layer.id))
-  }, [map, styleURL, styleJSON])
-
-  useEffect(() => {
-    map.fire(BASEMAP_LOAD_EVENT)
   }, [map, styleURL, styleJSON])
 
   return null
@@ -47,7 +44,6 @@ function Gestures({ scrollEnabled = true, zoomEnabled = true, rotateEnabled = tr
 function Callbacks(props) {
   const mapView = useContext(MapContext)
 
-  useMapEvent(BASEMAP_LOAD_EVENT, () => props.onDidFinishLoadingStyle?.())
   useMapEvent('load', () => props.onDidFinishLoadingMap?.())
   useMapEvent('move', event => props.onCameraChanged?.(buildMapState(event)))
   useMapEvent('idle', event => props.onMapIdle?.(buildMapState(event)))
@@ -60,10 +56,23 @@ function Callbacks(props) {
   return null
 }
 
+// Every style is local, so it counts as loaded even while the map itself waits to become visible.
+function useStyleLoadCallback({ styleURL, styleJSON, onDidFinishLoadingStyle }) {
+  const style = styleJSON ?? styleURL
+  const reportedStyleRef = useRef(null)
+
+  useEffect(() => {
+    if (reportedStyleRef.current === style) return
+    reportedStyleRef.current = style
+    onDidFinishLoadingStyle?.()
+  }, [style, onDidFinishLoadingStyle])
+}
+
 export function MapView({ ref, style, testID, accessibilityLabel, pointerEvents, onLayout, children, ...props }) {
   const containerRef = useRef(null)
   const mapView = useMapInstance(containerRef)
 
+  useStyleLoadCallback(props)
   useImperativeHandle(ref, () => mapView && { getVisibleBounds: async () => getVisibleBounds(mapView.map) }, [mapView])
 
   return (
@@ -73,7 +82,7 @@ export function MapView({ ref, style, testID, accessibilityLabel, pointerEvents,
       aria-label={accessibilityLabel}
       onLayout={onLayout}
     >
-      <View ref={containerRef} style={[StyleSheet.absoluteFill, styles.container]} />
+      <View ref={containerRef} dataSet={CONTAINER_DATA_SET} style={[StyleSheet.absoluteFill, styles.container]} />
       <Attribution {...props} />
       {mapView && (
         <MapContext value={mapView}>

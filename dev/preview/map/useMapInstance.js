@@ -18,7 +18,10 @@ function createMapView(container) {
   return mapView
 }
 
-/** Creates a maplibre-gl map in `containerRef`. Returns its MapContext value once it accepts layers, null until then. */
+/**
+ * Creates a maplibre-gl map in `containerRef` when that element first becomes visible.
+ * Returns its MapContext value once it accepts layers, and null until then.
+ */
 export function useMapInstance(containerRef) {
   const [readyMapView, setReadyMapView] = useState(null)
 

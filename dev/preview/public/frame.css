@@ -68,6 +68,17 @@ p {
   color: var(--muted);
 }
 
+b {
+  font-weight: 500;
+}
+output {
+  flex: 1;
+  min-width: 0;
+  color: var(--muted);
+  text-align: right;
+  overflow-wrap: anywhere;
+}
+
 section {
   margin-top: 12px;
   padding: 12px 16px;

@@ -39,6 +39,11 @@ canvas {
   outline: none;
 }
 
+/* An inactive tab stays laid out behind the active one, where a map would cost CPU time for nothing. */
+[aria-hidden='true'] [data-map-container] {
+  display: none;
+}
+
 /* Icons ignore the font scale on a phone. */
 [style*='MaterialDesignIcons'] {
   text-size-adjust: 100%;
