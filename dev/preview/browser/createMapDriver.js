@@ -3,11 +3,15 @@ const POLL_OPTIONS = { polling: 100 }
 /** Reads and operates the visible map of a Playwright page. `properties` selects a feature: `{ id: 'QK6TRV-9' }`. */
 export function createMapDriver(page) {
   async function waitForFeature(properties) {
-    const featureHandle = await page.waitForFunction(
-      expectedProperties => window.mapInspector.findRenderedFeature(expectedProperties),
-      properties,
-      POLL_OPTIONS
-    )
+    const featureHandle = await page
+      .waitForFunction(
+        expectedProperties => window.mapInspector.findRenderedFeature(expectedProperties),
+        properties,
+        POLL_OPTIONS
+      )
+      .catch(error => {
+        throw new Error(`The map drew no feature with the properties ${JSON.stringify(properties)}`, { cause: error })
+      })
     return featureHandle.jsonValue()
   }
 

@@ -5,8 +5,8 @@ const PALETTES_BY_STYLE_URL = {
 
 const SOURCE_ID = 'basemap'
 const MAX_TILE_ZOOM = 10
-// prettier-ignore
-const MIN_POPULATION_BY_ZOOM = ['step', ['zoom'], 6_000_000, 3, 2_000_000, 5, 500_000, 7, 200_000, 9, 60_000, 10, 25_000, 11, 0]
+// The population that a city needs for a label halves with each zoom level.
+const MIN_POPULATION_BY_ZOOM = ['/', 24_000_000, ['^', 2, ['zoom']]]
 
 export function buildEmptyStyle() {
   const tiles = [`${window.location.origin}/basemap/{z}/{x}/{y}`]
@@ -45,7 +45,7 @@ export function buildBasemapLayers({ styleURL, styleJSON }) {
         'symbol-sort-key': ['-', ['get', 'population']],
         'text-field': ['get', 'name'],
         'text-font': ['Roboto-Regular'],
-        'text-padding': 14,
+        'text-padding': 8,
         'text-size': ['step', ['get', 'population'], 11, 500_000, 13]
       },
       paint: { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1 }

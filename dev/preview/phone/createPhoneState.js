@@ -6,8 +6,7 @@ const INITIAL_STATE = {
   permissions: {},
   position: HOME_POSITION,
   driveDistanceKm: null,
-  isConnected: true,
-  entitlement: null
+  isConnected: true
 }
 
 /** What a phone keeps outside the app, and therefore across the app's restarts. */

@@ -1,6 +1,7 @@
 import { createBrowserStorage } from './createBrowserStorage'
 import { createPhoneState } from './createPhoneState'
 import { startGps } from './startGps'
+import { createFakeBilling } from '../../fakes/billing'
 import { createFakeServices } from '../../fakes/createFakeServices'
 
 function recordPermissionRequests(permissions, { getState, updateState }) {
@@ -9,17 +10,6 @@ function recordPermissionRequests(permissions, { getState, updateState }) {
     const status = await request(name)
     updateState({ permissions: { ...getState().permissions, [name]: status } })
     return status
-  }
-}
-
-function persistEntitlement(billing, { getState, updateState }) {
-  const { purchase } = billing
-  billing.setEntitlement(getState().entitlement)
-  billing.subscribe(async () => updateState({ entitlement: await billing.getEntitlement().catch(() => null) }))
-  billing.purchase = async plan => {
-    const entitlement = await purchase(plan)
-    updateState({ entitlement })
-    return entitlement
   }
 }
 
@@ -67,9 +57,11 @@ function createControls({ appState, location, network, permissions }, { getState
 export async function startSimulatedPhone() {
   const phoneState = createPhoneState()
   const { permissions, position, isConnected, device } = phoneState.getState()
+  const storage = createBrowserStorage()
   const services = {
     ...createFakeServices({ permissions, position, device: { languageTags: navigator.languages, ...device } }),
-    storage: createBrowserStorage()
+    billing: createFakeBilling({ storage }),
+    storage
   }
   const phone = {
     getState: phoneState.getState,
@@ -78,7 +70,6 @@ export async function startSimulatedPhone() {
   }
 
   recordPermissionRequests(services.permissions, phoneState)
-  persistEntitlement(services.billing, phoneState)
   startGps(services.location, phoneState)
   await phone.setConnected(isConnected)
   return { services, phone }
