@@ -7,11 +7,13 @@ import { connectEmulators } from '../connectEmulators'
 import { scaleTiming } from '../scaleTiming'
 import { renderControls } from './controls/Controls'
 import { createPreviewMap, mapInspector } from './map'
+import { createSimulatorTcpTransport } from './phone/simulatorTcpTransport'
 import { startSimulatedPhone } from './phone/startSimulatedPhone'
 import { renderRoot } from './renderRoot'
 
 async function startPreview(backendSettings) {
   const { services: phoneServices, phone } = await startSimulatedPhone()
+  phoneServices.tnc.tcp = createSimulatorTcpTransport(backendSettings)
   const { services: firebaseServices } = connectEmulators(backendSettings, { authPersistence: browserLocalPersistence })
   const services = {
     ...phoneServices,

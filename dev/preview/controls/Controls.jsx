@@ -2,6 +2,7 @@ import { TEST_LOGIN } from '../../testLogins'
 import { renderRoot } from '../renderRoot'
 import { PermissionsPanel } from './PermissionsPanel'
 import { PhonePanel } from './PhonePanel'
+import { RadioPanel } from './RadioPanel'
 import { StorePanel } from './StorePanel'
 import { SystemPanel } from './SystemPanel'
 
@@ -15,6 +16,7 @@ function Controls(panelProps) {
       </p>
       <PhonePanel {...panelProps} />
       <PermissionsPanel {...panelProps} />
+      <RadioPanel {...panelProps} />
       <StorePanel {...panelProps} />
       <SystemPanel {...panelProps} />
     </div>

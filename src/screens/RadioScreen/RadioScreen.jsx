@@ -1,3 +1,27 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectTncConfig } from '../../store/tnc'
+import { ListRow, Screen, ScrollContent, Section } from '../../ui'
+import { RfPathRow } from './components/RfPathRow'
+import { SavedTnc } from './components/SavedTnc'
+import { TncPicker } from './components/TncPicker'
+import { TransmitStatusRow } from './components/TransmitStatusRow'
+
 export function RadioScreen() {
-  return null
+  const { t } = useTranslation()
+  const config = useSelector(selectTncConfig)
+  return (
+    <Screen title={t('radio.title')}>
+      {/* The key closes the picker and scrolls to the status card when another TNC is chosen. */}
+      <ScrollContent key={JSON.stringify(config)}>
+        {config ? <SavedTnc config={config} /> : <TncPicker />}
+        <Section title={t('radio.transmitting')}>
+          {config && <TransmitStatusRow />}
+          <RfPathRow />
+          <ListRow icon="volume-off" description={t('radio.audioNote')} />
+        </Section>
+      </ScrollContent>
+    </Screen>
+  )
 }

@@ -4,14 +4,7 @@ import { scheduleDeadline, subscribeWhile, syncSubscriptions, watchSelector } fr
 import { selectHasPermission, selectPermissionStatus } from '../permissions'
 import { selectIsForeground, startEffects } from '../runtime'
 import { openLink } from './openLink'
-import {
-  connectTnc,
-  retryConnection,
-  selectAutoConnect,
-  selectTncConfig,
-  selectTncKind,
-  selectTncLink
-} from './tncSlice'
+import { reconnectTnc, retryConnection, selectAutoConnect, selectTncKind, selectTncLink } from './tncSlice'
 
 // About 30 min of backoff. The background service holds a wake lock, which a switched-off TNC must not hold all day.
 const MAX_BACKGROUND_FAILURE_COUNT = 35
@@ -29,12 +22,11 @@ function selectNeedsBackgroundService(state) {
 }
 
 function connectAtLaunch(_action, { dispatch, getState }) {
-  const config = selectTncConfig(getState())
-  if (config && selectAutoConnect(getState())) dispatch(connectTnc(config))
+  if (selectTncKind(getState()) !== null && selectAutoConnect(getState())) dispatch(reconnectTnc())
 }
 
 function skipBackoffDelay({ dispatch, getState }) {
-  if (selectTncLink(getState()).reconnectAt !== null) dispatch(retryConnection())
+  if (selectTncLink(getState()).reconnectAt !== null) dispatch(reconnectTnc())
 }
 
 function registerReconnectListeners(startListening) {

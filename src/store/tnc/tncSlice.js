@@ -23,6 +23,11 @@ function startAttempt(state) {
   state.link.reconnectAt = null
 }
 
+function startFirstAttempt(state) {
+  state.link = { ...DISCONNECTED_LINK }
+  startAttempt(state)
+}
+
 export const tncSlice = createSlice({
   name: 'tnc',
   initialState: {
@@ -34,6 +39,7 @@ export const tncSlice = createSlice({
     link: DISCONNECTED_LINK,
     hasInterruptedWrite: false,
     packetCounts: ZERO_PACKET_COUNTS,
+    lastHeardAt: null,
     // Newest first.
     monitorEntries: []
   },
@@ -41,10 +47,12 @@ export const tncSlice = createSlice({
     /** Saves `config` as the TNC and connects to it. */
     connectTnc(state, { payload: config }) {
       state.config = config
-      state.link = { ...DISCONNECTED_LINK }
       state.packetCounts = ZERO_PACKET_COUNTS
-      startAttempt(state)
+      state.lastHeardAt = null
+      startFirstAttempt(state)
     },
+    /** Connects to the saved TNC now and resets the backoff. */
+    reconnectTnc: startFirstAttempt,
     /** Starts the next attempt after a failure. `errorCode` stays set until the attempt ends. */
     retryConnection: startAttempt,
     disconnectTnc(state) {
@@ -57,7 +65,7 @@ export const tncSlice = createSlice({
     setAutoConnect(state, { payload: autoConnect }) {
       state.autoConnect = autoConnect
       if (!autoConnect) state.link.reconnectAt = null
-      else if (state.config && state.link.status === 'disconnected') startAttempt(state)
+      else if (state.config && state.link.status === 'disconnected') startFirstAttempt(state)
     },
     setRfPath(state, { payload: rfPath }) {
       state.rfPath = rfPath
@@ -84,6 +92,7 @@ export const tncSlice = createSlice({
     logPacket(state, { payload: { direction, line, loggedAt } }) {
       const id = (state.monitorEntries[0]?.id ?? 0) + 1
       state.packetCounts[direction] += 1
+      if (direction === 'in') state.lastHeardAt = loggedAt
       state.monitorEntries.unshift({ id, direction, line, loggedAt })
       state.monitorEntries.splice(MAX_MONITOR_ENTRY_COUNT)
     }
@@ -92,6 +101,7 @@ export const tncSlice = createSlice({
 
 export const {
   connectTnc,
+  reconnectTnc,
   retryConnection,
   disconnectTnc,
   forgetTnc,
@@ -114,4 +124,5 @@ export const selectIsTncConnected = state => state.tnc.link.status === 'connecte
 export const selectAutoConnect = state => state.tnc.autoConnect
 export const selectRfPath = state => state.tnc.rfPath
 export const selectPacketCounts = state => state.tnc.packetCounts
+export const selectLastHeardAt = state => state.tnc.lastHeardAt
 export const selectMonitorEntries = state => state.tnc.monitorEntries
