@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { useController, useForm } from 'react-hook-form'
+import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
@@ -15,12 +15,27 @@ export function CustomPathDialog({ isVisible, rfPath, onDismiss }) {
     resolver: valibotResolver(RF_PATH_SCHEMA),
     values: { path: rfPath.join(',') }
   })
-  const { field, fieldState } = useController({ control, name: 'path' })
 
   const submitForm = handleSubmit(({ path }) => {
     dispatch(setRfPath(path))
     onDismiss()
   })
+
+  const renderField = ({ field, fieldState }) => (
+    <TextField
+      isMonospaced
+      autoFocus
+      label={t('radio.path.label')}
+      helperText={t('radio.path.hint')}
+      errorText={fieldState.error && t(`radio.path.errors.${fieldState.error.message}`)}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="done"
+      value={field.value}
+      onChangeText={field.onChange}
+      onSubmitEditing={submitForm}
+    />
+  )
 
   const actions = [
     { label: t('common.cancel'), onPress: onDismiss },
@@ -28,20 +43,7 @@ export function CustomPathDialog({ isVisible, rfPath, onDismiss }) {
   ]
   return (
     <Dialog isVisible={isVisible} title={t('radio.path.custom')} actions={actions} onDismiss={onDismiss}>
-      <TextField
-        isMonospaced
-        autoFocus
-        label={t('radio.path.label')}
-        helperText={t('radio.path.hint')}
-        errorText={fieldState.error && t(`radio.path.errors.${fieldState.error.message}`)}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        // A Portal delivers new props one render late, which would move the caret of a controlled input.
-        defaultValue={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={submitForm}
-      />
+      <Controller control={control} name="path" render={renderField} />
     </Dialog>
   )
 }

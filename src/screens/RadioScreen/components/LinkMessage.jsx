@@ -15,7 +15,7 @@ export function LinkMessage({ link: { status, errorCode } }) {
   if (errorCode) {
     const paragraphs = [t(`radio.errors.${errorCode}`)]
     if (errorCode === 'hostUnreachable') paragraphs.push(t(`radio.networkHints.${platform}`))
-    return <Banner tone="error" icon="alert-circle-outline" message={paragraphs.join('\n')} />
+    return <Banner tone="error" icon="alert-circle-outline" message={paragraphs.join('\n\n')} />
   }
   if (status === 'connecting') {
     return (
