@@ -66,6 +66,9 @@ export const historySlice = createSlice({
     setPageStatus(state, { payload: { logKey, pageStatus } }) {
       updateLog(state, logKey, log => ({ ...log, pageStatus }))
     }
+  },
+  extraReducers: builder => {
+    builder.addCase(acceptRfPacket, archiveRfPacket)
   }
 })
 

@@ -17,11 +17,12 @@ export function StationDistance({ station, color }) {
   const relativePosition = getRelativePosition(useSelector(selectUserPosition), station)
   if (!relativePosition) return null
 
+  const distance = formatters.formatMeasurement('distanceM', relativePosition.distanceM)
   return (
     <View aria-label={describeRelativePosition(relativePosition, { t, formatters })} style={styles.distance}>
       <Icon name="navigation" size={14} color="primary" rotationDeg={Math.round(relativePosition.bearingDeg)} />
       <Text variant="callsign" color={color} style={styles.text}>
-        {formatters.formatMeasurement('distanceM', relativePosition.distanceM)}
+        {distance}
       </Text>
     </View>
   )
