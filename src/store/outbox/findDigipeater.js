@@ -1,4 +1,4 @@
-const PATH_ALIAS_PATTERN = /^(WIDE|TRACE|RELAY)\d?(-\d)?$/
+import { getUsedAddresses, isPathAlias } from '../../tools/packetPath'
 
 /**
  * Returns the station that last repeated a packet with this `path`, or null if none did.
@@ -7,7 +7,6 @@ const PATH_ALIAS_PATTERN = /^(WIDE|TRACE|RELAY)\d?(-\d)?$/
  * `Q3DIG,WIDE1*,WIDE2-1`. A digipeater that does not identify itself leaves only the alias.
  */
 export function findDigipeater(path) {
-  const usedCount = path.findLastIndex(address => address.endsWith('*')) + 1
-  const usedAddresses = path.slice(0, usedCount).map(address => address.replace('*', ''))
-  return usedAddresses.findLast(address => !PATH_ALIAS_PATTERN.test(address)) ?? usedAddresses.pop() ?? null
+  const usedAddresses = getUsedAddresses(path)
+  return usedAddresses.findLast(address => !isPathAlias(address)) ?? usedAddresses.pop() ?? null
 }
