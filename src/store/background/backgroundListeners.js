@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n'
 import { watchSelector } from '../effects'
-import { selectHasLocationPermission } from '../permissions'
+import { selectHasLocationPermission, selectHasPermission } from '../permissions'
 import { selectLanguage } from '../settings'
 import { setHasBackgroundFailure } from './backgroundSlice'
 
@@ -8,6 +8,8 @@ const selectServiceInputs = state => ({
   consumers: state.background.consumers,
   restartCount: state.background.restartCount,
   hasLocationPermission: selectHasLocationPermission(state),
+  // Android shows the service's notification only if it is posted after the grant.
+  hasNotificationPermission: selectHasPermission(state, 'notifications'),
   language: selectLanguage(state)
 })
 
