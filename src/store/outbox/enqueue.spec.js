@@ -107,6 +107,16 @@ describe('enqueueBeacon', () => {
     expect(getStatusReport(store, 'b1').status).toBe(expected)
   })
 
+  it('expires a waiting beacon 60 s after its fix', async () => {
+    const { store, services } = await startOperatorStore()
+    services.network.setValue(false)
+    queueBeacon(store, 'b1', { fixedAt: Date.now() - 50_000 })
+
+    await jest.advanceTimersByTimeAsync(10_000)
+
+    expect(getStatusReport(store, 'b1').failureReason).toBe('expired')
+  })
+
   it('replaces a beacon that is still waiting', async () => {
     const { store, services } = await startOperatorStore()
     services.network.setValue(false)

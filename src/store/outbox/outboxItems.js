@@ -8,8 +8,9 @@ const QUEUED_DELIVERY = { status: 'queued', failureReason: null, transmitCount: 
  *
  * `id` names the outbox document. `referenceId` is the caller's id; an item without one reports no status.
  * The `dueAt` of the internet delivery becomes null once the server has the item.
+ * The lifetime of a beacon starts at `fixedAt`, the time of its position.
  */
-export function buildItem(fields, { referenceId, dueAtByPath, queuedAt }) {
+export function buildItem(fields, { referenceId, dueAtByPath, queuedAt, fixedAt = queuedAt }) {
   const lifetimeMs = QUEUE_LIFETIME_MS[fields.kind]
   const deliveries = Object.entries(dueAtByPath).map(([path, dueAt]) => [path, { ...QUEUED_DELIVERY, dueAt }])
   return {
@@ -18,7 +19,7 @@ export function buildItem(fields, { referenceId, dueAtByPath, queuedAt }) {
     referenceId,
     queuedAt,
     updatedAt: queuedAt,
-    staleAt: lifetimeMs === null ? null : queuedAt + lifetimeMs,
+    staleAt: lifetimeMs === null ? null : fixedAt + lifetimeMs,
     deliveries: Object.fromEntries(deliveries),
     repeatedBy: [],
     needsWithdrawal: false

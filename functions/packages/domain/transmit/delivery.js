@@ -4,8 +4,6 @@ import { getAckWaitMs, MAX_RETRY_COUNT } from './retrySchedule.js'
 /** Limit on the new packets of one callsign, all SSIDs together, that the server transmits. Retries do not count. */
 export const MAX_PACKETS_PER_MINUTE = 30
 
-export const MIN_BEACON_GAP_MS = 15_000
-
 /** How long each kind of item may wait for its transmission. A message has no limit. */
 export const QUEUE_LIFETIME_MS = { message: null, ack: 30 * MINUTE_MS, beacon: MINUTE_MS }
 

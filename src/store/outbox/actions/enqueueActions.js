@@ -1,5 +1,5 @@
 import { reducePrecision } from '@widepath/aprs'
-import { MIN_BEACON_GAP_MS, OUTBOX_ITEM_SCHEMA } from '@widepath/domain'
+import { OUTBOX_ITEM_SCHEMA } from '@widepath/domain'
 import { shallowEqual } from 'react-redux'
 import * as v from 'valibot'
 
@@ -41,8 +41,8 @@ function getDueAtByPath(paths, earlierItems, gapMs) {
   return Object.fromEntries(paths.map(path => [path, getDueAt(path)]))
 }
 
-const appendItem = (fields, referenceId, dueAtByPath) => dispatch => {
-  const item = buildItem(fields, { referenceId, dueAtByPath, queuedAt: Date.now() })
+const appendItem = (fields, options) => dispatch => {
+  const item = buildItem(fields, { ...options, queuedAt: Date.now() })
   dispatch(addItem(item))
   dispatch(reportItem(item))
   return QUEUED
@@ -64,9 +64,8 @@ export const enqueueMessage =
     dispatch(cancelOutboxItem(id))
     const { allowedPaths } = selectTransmitPermission(getState())
     const identicalItems = selectIdenticalItems(getState(), fields)
-    return dispatch(
-      appendItem(fields, id, getDueAtByPath(allowedPaths, identicalItems, timing.minRetransmitIntervalMs))
-    )
+    const dueAtByPath = getDueAtByPath(allowedPaths, identicalItems, timing.minRetransmitIntervalMs)
+    return dispatch(appendItem(fields, { referenceId: id, dueAtByPath }))
   }
 
 /** Queues an ack on the path `source` if the user transmits there, else on the other. Copies of a packet get one ack. */
@@ -84,13 +83,13 @@ export const enqueueAck =
 
     const dueAtByPath = getDueAtByPath([path], identicalAcks, timing.minRetransmitIntervalMs)
     if (path === 'rf') dueAtByPath.rf = Math.max(dueAtByPath.rf, Date.now() + RF_ACK_DELAY_MS)
-    return dispatch(appendItem(fields, null, dueAtByPath))
+    return dispatch(appendItem(fields, { referenceId: null, dueAtByPath }))
   }
 
 /** Queues a beacon in place of any that is still waiting. Only the transmitted precision of its position is kept. */
 export const enqueueBeacon =
-  ({ id, ...content }) =>
-  (dispatch, getState) => {
+  ({ id, fixedAt, ...content }) =>
+  (dispatch, getState, { timing }) => {
     const { fields, reason } = prepareFields(getState(), 'beacon', content)
     if (reason) return { isQueued: false, reason }
 
@@ -98,7 +97,8 @@ export const enqueueBeacon =
     earlierBeacons.forEach(item => dispatch(expireItem(item)))
 
     const position = reducePrecision(fields.content, fields.content.ambiguityDigitCount)
+    const reducedFields = { ...fields, content: { ...fields.content, ...position } }
     const { allowedPaths } = selectTransmitPermission(getState())
-    const dueAtByPath = getDueAtByPath(allowedPaths, earlierBeacons, MIN_BEACON_GAP_MS)
-    return dispatch(appendItem({ ...fields, content: { ...fields.content, ...position } }, id, dueAtByPath))
+    const dueAtByPath = getDueAtByPath(allowedPaths, earlierBeacons, timing.minBeaconGapMs)
+    return dispatch(appendItem(reducedFields, { referenceId: id, dueAtByPath, fixedAt }))
   }
