@@ -1,14 +1,10 @@
 import { getAdminFirestore } from '../support/backend'
 import { launchApp } from '../support/browser'
-
-// Runs in the page.
-function openSettings() {
-  window.widepath.store.dispatch({ type: 'runtime/requestRoute', payload: { name: 'Settings' } })
-}
+import { openRoute } from '../support/browser/openRoute'
 
 async function launchAndSubscribe() {
   const app = await launchApp()
-  await app.page.evaluate(openSettings)
+  await openRoute(app, { name: 'Settings' })
   await app.getByText('Free plan').tap()
   await app.getByText('Monthly').tap()
   await app.getByRole('button', { name: 'Subscribe for $2.99 a month' }).tap()
@@ -36,7 +32,7 @@ describe('a purchase without a callsign', () => {
 
     await app.phone.setConnected(false)
     await app.restart()
-    await app.page.evaluate(openSettings)
+    await openRoute(app, { name: 'Settings' })
 
     await expect(app.getByText('Premium is active')).toBeVisible()
   })
