@@ -7,8 +7,8 @@ const MAX_PORT = 65_535
 const MAX_HOST_LENGTH = 253
 
 const URL_SCHEME_PATTERN = /^[a-z+]+:\/\//
-// A decimal comma or an ideographic full stop, typed for the dots of an address.
-const DOT_SUBSTITUTE_PATTERN = /[,。]/g
+// Keyboards offer a decimal comma or an ideographic full stop for the dot, and insert a space after it.
+const DOT_PATTERN = /[.,。] */g
 const BRACKETED_HOST_PATTERN = /^\[(.*)\](?:\s*:\s*(.*))?$/
 const HOST_AND_PORT_PATTERN = /^([^:\s]+)(?:\s*:\s*([^:]*)|\s+(\d+))$/
 // The last label needs a letter, so that an incomplete IPv4 address is not taken for a name.
@@ -20,7 +20,7 @@ const IP_ADDRESS_SCHEMA = v.pipe(v.string(), v.ip())
 export function splitAddress(text) {
   const address = normalizeTypedText(text)
     .toLowerCase()
-    .replace(DOT_SUBSTITUTE_PATTERN, '.')
+    .replace(DOT_PATTERN, '.')
     .replace(URL_SCHEME_PATTERN, '')
     .replace(/\/$/, '')
   const match = BRACKETED_HOST_PATTERN.exec(address) ?? HOST_AND_PORT_PATTERN.exec(address)

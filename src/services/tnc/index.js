@@ -1,7 +1,6 @@
 import { createBleTransport } from './bleTransport'
-import { createTransport } from './createTransport'
-import { openTcpConnection } from './tcpConnection'
+import { createTcpTransport } from './tcpTransport'
 
 export function createTncTransports() {
-  return { ble: createBleTransport(), tcp: createTransport(openTcpConnection) }
+  return { ble: createBleTransport(), tcp: createTcpTransport() }
 }

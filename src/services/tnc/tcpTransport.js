@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@widepath/domain'
 import TcpSocket from 'react-native-tcp-socket'
 
+import { createTransport } from './createTransport'
 import { createDeviceError } from '../device/createDeviceError'
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
@@ -17,7 +18,7 @@ function getConnectErrorCode(message) {
   return 'hostUnreachable'
 }
 
-export function openTcpConnection({ host, port }, { onOpen, onData, onClose }) {
+function openTcpConnection({ host, port }, { onOpen, onData, onClose }) {
   let hasConnected = false
   let probeTimerId
 
@@ -57,4 +58,8 @@ export function openTcpConnection({ host, port }, { onOpen, onData, onClose }) {
   }
 
   return { write, close }
+}
+
+export function createTcpTransport() {
+  return createTransport(openTcpConnection)
 }

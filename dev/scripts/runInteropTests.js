@@ -1,0 +1,51 @@
+import { spawnSync } from 'node:child_process'
+
+const DEBIAN_PACKAGE_BY_PROGRAM = {
+  unshare: 'util-linux',
+  ip: 'iproute2',
+  direwolf: 'direwolf',
+  gen_packets: 'direwolf',
+  decode_aprs: 'direwolf',
+  gpsbabel: 'gpsbabel'
+}
+
+// Debian installs `ip` in a directory that is only on root's PATH.
+const ENVIRONMENT = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin:/sbin` }
+
+function exitWithError(message) {
+  console.error(message)
+  process.exit(1)
+}
+
+function isInstalled(program) {
+  return spawnSync(`command -v ${program}`, { shell: true, env: ENVIRONMENT }).status === 0
+}
+
+// Dire Wolf listens on every interface, so it runs in a network namespace that has only the loopback interface.
+function runInNetworkNamespace(command, options) {
+  const unshareOptions = process.getuid() === 0 ? ['--net'] : ['--net', '--map-root-user']
+  const shellCommand = ['sh', '-c', 'ip link set lo up && exec "$@"', 'sh', ...command]
+  return spawnSync('unshare', [...unshareOptions, ...shellCommand], { env: ENVIRONMENT, ...options })
+}
+
+function checkPrerequisites() {
+  if (process.platform !== 'linux') exitWithError(`The interop tests require Linux, found ${process.platform}.`)
+
+  const missingProgram = Object.keys(DEBIAN_PACKAGE_BY_PROGRAM).find(program => !isInstalled(program))
+  if (missingProgram) {
+    exitWithError(
+      `${missingProgram} is required on PATH (Debian package ${DEBIAN_PACKAGE_BY_PROGRAM[missingProgram]}).`
+    )
+  }
+
+  const { status, stderr } = runInNetworkNamespace(['true'], { encoding: 'utf8' })
+  if (status !== 0) exitWithError(`The interop tests require a network namespace: ${stderr.trim()}`)
+}
+
+function runJest() {
+  const jestArguments = ['--config', 'test/interop/jest.config.js', '--runInBand', ...process.argv.slice(2)]
+  return runInNetworkNamespace(['jest', ...jestArguments], { stdio: 'inherit' }).status ?? 1
+}
+
+checkPrerequisites()
+process.exitCode = runJest()
