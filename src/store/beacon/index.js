@@ -1,3 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerBeaconListeners } from './beaconListeners'
+import { beaconSlice } from './beaconSlice'
 
-export const beaconDomain = { slice: createSlice({ name: 'beacon', initialState: {}, reducers: {} }) }
+export { sendManualBeacon, setAutoBeacon } from './actions/beaconActions'
+export { selectIsAutoBeaconOn } from './beaconSelectors'
+export { selectBeaconStatus } from './selectBeaconStatus'
+
+export const beaconDomain = {
+  slice: beaconSlice,
+  persistOptions: { whitelist: ['lastBeacon', 'lastSentBeacon', 'period', 'gapEndAt'] },
+  registerListeners: registerBeaconListeners
+}

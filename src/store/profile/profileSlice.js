@@ -1,5 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit'
-import { computePasscode, formatStationId } from '@widepath/aprs'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { formatStationId } from '@widepath/aprs'
+import { isPasscodeValid } from '@widepath/domain'
+
+import { SMART_PRESETS } from '../../tools/smartBeaconing'
+
+export const isAutoBeaconMode = beaconMode => beaconMode === 'interval' || beaconMode === 'smart'
 
 export const profileSlice = createSlice({
   name: 'profile',
@@ -12,20 +17,19 @@ export const profileSlice = createSlice({
     symbolCode: '[',
     comment: '',
     beaconMode: 'off',
+    lastAutoBeaconMode: 'smart',
     intervalSec: 600,
-    smartFastKmh: 80,
-    smartSlowKmh: 5,
-    smartSlowRateSec: 1800,
-    smartFastRateSec: 60,
-    turnAngleDeg: 28,
+    ...SMART_PRESETS.car,
     ambiguityDigitCount: 0,
     privacyZone: null,
+    hasDeclinedPrivacyZone: false,
     transmitVia: 'internet',
     carTraffic: false
   },
   reducers: {
     updateProfile(state, { payload: changes }) {
       Object.assign(state, changes)
+      if (isAutoBeaconMode(state.beaconMode)) state.lastAutoBeaconMode = state.beaconMode
     }
   }
 })
@@ -35,5 +39,7 @@ export const { updateProfile } = profileSlice.actions
 export const selectProfile = state => state.profile
 export const selectCallsign = state => state.profile.callsign
 export const selectOwnStationId = ({ profile }) => (profile.callsign ? formatStationId(profile) : null)
-export const selectHasValidPasscode = ({ profile }) =>
-  profile.callsign !== null && profile.passcode === computePasscode(profile.callsign)
+export const selectHasValidPasscode = createSelector([selectProfile], isPasscodeValid)
+export const selectBeaconMode = state => state.profile.beaconMode
+export const selectPrivacyZone = state => state.profile.privacyZone
+export const selectNeedsPrivacyZoneOffer = ({ profile }) => !profile.privacyZone && !profile.hasDeclinedPrivacyZone

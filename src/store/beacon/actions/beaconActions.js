@@ -1,0 +1,73 @@
+import { isInPrivacyZone } from '../../../tools/beaconPosition'
+import {
+  selectBeaconMode,
+  selectNeedsPrivacyZoneOffer,
+  selectPrivacyZone,
+  selectProfile,
+  updateProfile
+} from '../../profile'
+import { selectAutoBeaconDueAt, selectBlockReason, selectIsAutoBeaconOn } from '../beaconSelectors'
+import { selectGapEndAt, selectHasFixTimedOut, selectIsBeaconQueued } from '../beaconSlice'
+import { queueBeacon, startPeriod } from './deliveryActions'
+import { waitForFix } from './fixActions'
+
+const buildRefusal = reason => ({ isQueued: false, reason })
+
+function getManualRefusalReason(state) {
+  const blockReason = selectBlockReason(state)
+  if (blockReason) return blockReason
+  if (selectBeaconMode(state) === 'off') return 'modeOff'
+  if (Date.now() < selectGapEndAt(state)) return selectIsBeaconQueued(state) ? 'stillQueued' : 'tooSoon'
+  return null
+}
+
+/**
+ * Queues one beacon from a fresh fix, and resolves with `{ isQueued, reason }`.
+ * After the reason 'privacyZone', ask the user and call it again with `isPrivacyZoneConfirmed`.
+ */
+export const sendManualBeacon =
+  ({ isPrivacyZoneConfirmed = false } = {}) =>
+  async (dispatch, getState) => {
+    const initialReason = getManualRefusalReason(getState())
+    if (initialReason) return buildRefusal(initialReason)
+
+    const fix = await dispatch(waitForFix())
+
+    const currentReason = getManualRefusalReason(getState())
+    if (currentReason) return buildRefusal(currentReason)
+    if (!fix) return buildRefusal(selectHasFixTimedOut(getState()) ? 'noFix' : 'settingsChanged')
+    if (isInPrivacyZone(fix, selectPrivacyZone(getState())) && !isPrivacyZoneConfirmed) {
+      return buildRefusal('privacyZone')
+    }
+    return dispatch(queueBeacon(fix))
+  }
+
+export const sendAutoBeacon = () => async (dispatch, getState) => {
+  const fix = await dispatch(waitForFix())
+
+  const dueAt = selectAutoBeaconDueAt(getState())
+  const isStillDue = dueAt !== null && dueAt <= Date.now()
+  if (!fix || !isStillDue) return
+
+  // A beacon in the zone is skipped, not postponed: beacons sent on leaving would outline the zone.
+  const isSkipped = isInPrivacyZone(fix, selectPrivacyZone(getState()))
+  dispatch(isSkipped ? startPeriod(fix) : queueBeacon(fix))
+}
+
+function getAutoRefusalReason(state) {
+  return selectBlockReason(state) ?? (selectNeedsPrivacyZoneOffer(state) ? 'privacyZoneNotOffered' : null)
+}
+
+/**
+ * Switches between the last automatic mode and manual mode, and returns `{ isOn, reason }`.
+ * After the reason 'privacyZoneNotOffered', ask the user, dispatch `declinePrivacyZone()` and call it again.
+ */
+export const setAutoBeacon = isOn => (dispatch, getState) => {
+  if (isOn === selectIsAutoBeaconOn(getState())) return { isOn, reason: null }
+
+  const reason = isOn ? getAutoRefusalReason(getState()) : null
+  if (reason) return { isOn: false, reason }
+
+  dispatch(updateProfile({ beaconMode: isOn ? selectProfile(getState()).lastAutoBeaconMode : 'manual' }))
+  return { isOn, reason: null }
+}

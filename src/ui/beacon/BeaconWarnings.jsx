@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectBeaconStatus } from '../../store/beacon'
+import { selectTransmitAvailability } from '../../store/outbox'
+import { Banner } from '../Banner'
+import { Button } from '../Button'
+import { usePermission } from '../hooks/usePermission'
+
+export function BeaconWarnings() {
+  const { t } = useTranslation()
+  const { blockReason, lastSentBeacon, failureReason, backgroundIssue } = useSelector(selectBeaconStatus)
+  const { onlyPath } = useSelector(selectTransmitAvailability)
+  const locationAction = usePermission('location').action
+  const backgroundAction = usePermission('backgroundLocation').action
+  const failureText = failureReason && t([`transmit.failures.${failureReason}`, `beacon.reasons.${failureReason}`])
+  return (
+    <>
+      {blockReason === 'noLocationPermission' && <Button icon="crosshairs-gps" {...locationAction} />}
+      {failureText && (
+        <Banner tone="error" icon="alert-circle-outline" message={t('beacon.failed', { reason: failureText })} />
+      )}
+      {onlyPath && <Banner tone="warning" icon="call-split" message={t(`transmit.onlyPath.${onlyPath}`)} />}
+      {lastSentBeacon?.isApproximate && (
+        <Banner tone="warning" icon="map-marker-radius-outline" message={t('beacon.approximate')} />
+      )}
+      {backgroundIssue === 'noPermission' && (
+        <Banner
+          tone="warning"
+          icon="cellphone-lock"
+          message={t('beacon.backgroundIssues.noPermission')}
+          actionLabel={backgroundAction.label}
+          onPress={backgroundAction.onPress}
+        />
+      )}
+      {backgroundIssue === 'serviceRefused' && (
+        <Banner tone="warning" icon="cellphone-lock" message={t('beacon.backgroundIssues.serviceRefused')} />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,4 @@
+export * from './BeaconButton'
+export * from './BeaconStatus'
+export * from './ManualBeaconDialogs'
+export * from './useManualBeacon'
