@@ -1,17 +1,13 @@
-export const SYMBOL_SIZE_PT = 30
+export const SYMBOL_SIZE_PT = 32
 
 const WORLD_SIZE_AT_ZOOM_0_PT = 512
 const EQUATOR_LENGTH_KM = 40_075
 const MAX_MERCATOR_LAT = 85.05
 
-/** Returns a position's Web Mercator `{ x, y }`, in points at zoom 0. */
-export function projectPosition({ lat, lon }) {
-  const latRad = (Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT)) * Math.PI) / 180
-  return {
-    x: (lon / 360 + 0.5) * WORLD_SIZE_AT_ZOOM_0_PT,
-    y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * WORLD_SIZE_AT_ZOOM_0_PT
-  }
-}
+// Keys repeat after this many cells, which keeps them small integers at every zoom.
+const GRID_PERIOD = 4096
+const CELL_KEY_MASK = GRID_PERIOD ** 2 - 1
+const NEIGHBOR_KEY_OFFSETS = [0, -GRID_PERIOD, GRID_PERIOD].flatMap(offset => [offset, offset - 1, offset + 1])
 
 /** Returns the distance on the ground that the width of a symbol covers at `lat` and `zoom`. */
 export function getSymbolSizeKm(lat, zoom) {
@@ -19,25 +15,36 @@ export function getSymbolSizeKm(lat, zoom) {
   return (parallelLengthKm * SYMBOL_SIZE_PT) / (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom)
 }
 
-/** Places squares of `sizePt` on a map at `zoom` so that none overlap, in constant time for each. */
-export function createCollisionGrid({ zoom, sizePt }) {
-  const size = sizePt / 2 ** zoom
-  const columnCount = Math.ceil(WORLD_SIZE_AT_ZOOM_0_PT / size) + 1
-  const neighborOffsets = [-columnCount, 0, columnCount].flatMap(offset => [offset - 1, offset, offset + 1])
-  // Two squares whose centres share a cell overlap, so a cell holds at most one.
-  const pointByCellIndex = new Map()
+/** Returns a position's Web Mercator `{ x, y }` on a map at `zoom`, in symbol widths. */
+export function projectPosition({ lat, lon }, zoom) {
+  const worldSize = (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom) / SYMBOL_SIZE_PT
+  const latRad = (Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT)) * Math.PI) / 180
+  return {
+    x: (lon / 360 + 0.5) * worldSize,
+    y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * worldSize
+  }
+}
+
+/** Identifies the unit square that contains a point. Cells with equal keys are too far apart to be drawn together. */
+export function getCellKey(x, y) {
+  return (Math.floor(y) * GRID_PERIOD + Math.floor(x)) & CELL_KEY_MASK
+}
+
+/** Places symbols so that none overlap, in constant time for each. */
+export function createCollisionGrid() {
+  // Two symbols whose centres share a cell overlap, so a cell holds at most one.
+  const pointByCellKey = new Map()
 
   return {
-    /** Places a square at a projected point and returns true, or returns false if it would overlap an earlier one. */
+    /** Places a symbol at a projected point and returns true, or returns false if it would overlap an earlier one. */
     placePoint(point) {
-      const cellIndex = Math.floor(point.y / size) * columnCount + Math.floor(point.x / size)
-      if (pointByCellIndex.has(cellIndex)) return false
-      for (const offset of neighborOffsets) {
-        const neighbor = pointByCellIndex.get(cellIndex + offset)
-        if (neighbor && Math.abs(neighbor.x - point.x) < size && Math.abs(neighbor.y - point.y) < size) return false
-      }
-      pointByCellIndex.set(cellIndex, point)
-      return true
+      const cellKey = getCellKey(point.x, point.y)
+      const isOverlapping = NEIGHBOR_KEY_OFFSETS.some(offset => {
+        const neighbor = pointByCellKey.get((cellKey + offset) & CELL_KEY_MASK)
+        return neighbor && Math.abs(neighbor.x - point.x) < 1 && Math.abs(neighbor.y - point.y) < 1
+      })
+      if (!isOverlapping) pointByCellKey.set(cellKey, point)
+      return !isOverlapping
     }
   }
 }

@@ -5,7 +5,7 @@ import { receiveStations } from './stationCollection'
 import { setCacheDueAt } from './stationsSlice'
 import { scheduleDeadline, watchSelector } from '../effects'
 import { selectFollowedIds } from '../follows'
-import { selectIsForeground, startEffects } from '../runtime'
+import { setIsForeground, startEffects } from '../runtime'
 
 const SAVE_DELAY_MS = 30_000
 
@@ -13,8 +13,8 @@ const selectCacheDueAt = state => state.stations.feed.cacheDueAt
 const selectCacheInputs = state => [state.stations.stationById, selectFollowedIds(state)]
 
 export function registerCacheListeners(startListening) {
-  // Null until the cache has been read: an earlier save would replace it with a nearly empty one.
-  let storedRecords = null
+  let storedRecords
+  let storageQueue
 
   async function loadCache({ dispatch, extra: { storage } }) {
     const keys = await storage.listKeys(CACHE_KEY_PREFIX)
@@ -23,26 +23,37 @@ export function registerCacheListeners(startListening) {
     storedRecords = new Map(entries)
   }
 
-  function saveCache({ dispatch, getState, extra: { storage } }) {
-    dispatch(setCacheDueAt(storedRecords ? null : Date.now() + SAVE_DELAY_MS))
-    if (!storedRecords) return
-
+  // Awaiting each record keeps the serialization of the whole cache out of a single task.
+  async function writeChangedRecords({ getState, extra: { storage } }) {
     const records = buildCacheRecords(getState())
     for (const [key, stations] of records) {
-      if (!shallowEqual(stations, storedRecords.get(key))) storage.writeRecord(key, stations)
+      if (!shallowEqual(stations, storedRecords.get(key))) await storage.writeRecord(key, stations)
     }
     for (const key of storedRecords.keys()) {
-      if (!records.has(key)) storage.removeItem(key)
+      if (!records.has(key)) await storage.removeItem(key)
     }
     storedRecords = records
   }
 
-  startListening({ actionCreator: startEffects, effect: (_action, listenerApi) => loadCache(listenerApi) })
+  // The queue starts with the read, because an earlier save would replace the cache with a nearly empty one.
+  function getStorageQueue(listenerApi) {
+    storageQueue ??= loadCache(listenerApi)
+    return storageQueue
+  }
+
+  function saveCache(listenerApi) {
+    listenerApi.dispatch(setCacheDueAt(null))
+    storageQueue = getStorageQueue(listenerApi).then(() => writeChangedRecords(listenerApi))
+    return storageQueue
+  }
+
+  startListening({ actionCreator: startEffects, effect: (_action, listenerApi) => getStorageQueue(listenerApi) })
   scheduleDeadline(startListening, { selectDeadlineAt: selectCacheDueAt, onDeadline: saveCache })
   watchSelector(startListening, selectCacheInputs, (_inputs, { dispatch, getState }) => {
     if (selectCacheDueAt(getState()) === null) dispatch(setCacheDueAt(Date.now() + SAVE_DELAY_MS))
   })
-  watchSelector(startListening, selectIsForeground, (isForeground, listenerApi) => {
-    if (!isForeground) saveCache(listenerApi)
+  startListening({
+    predicate: action => setIsForeground.match(action) && !action.payload,
+    effect: (_action, listenerApi) => saveCache(listenerApi)
   })
 }

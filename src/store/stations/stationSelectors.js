@@ -28,8 +28,9 @@ export const selectAllStations = createSelector([selectStationCollection], stati
 export const selectAgeReferenceAt = state => state.stations.feed.agesCheckedAt + selectClockOffsetMs(state)
 
 /** The stations that have a marker. */
-export const selectPlottedStations = createSelector([selectAllStations, selectAgeReferenceAt], (stations, now) =>
-  stations.filter(station => isStationOnMap(station, now))
+export const selectPlottedStations = createSelector(
+  [selectStationCollection, selectAgeReferenceAt],
+  (stationById, now) => Array.from(stationById.values()).filter(station => isStationOnMap(station, now))
 )
 
 /** Returns the ids of the `stations` within `radiusKm` of `position`, nearest first. */

@@ -42,6 +42,8 @@ export function InitializedMap({
     <MapStyleContext value={mapStyle}>
       <DrawAreaContext value={drawArea}>
         <MapView
+          // The two styles have different layers, and the native view cannot add a layer while it replaces its style.
+          key={isFallback}
           style={styles.map}
           projection="mercator"
           rotateEnabled={false}

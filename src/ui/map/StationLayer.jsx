@@ -1,8 +1,9 @@
 import { memo, useContext, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
+import { createStationShapeBuilder } from './createStationShapeBuilder'
 import { DrawAreaContext } from './mapContexts'
-import { buildStationShape, findPressedFeature } from './stationFeatures'
+import { findPressedFeature } from './stationFeatures'
 import { SymbolLayers } from './SymbolLayers'
 import { useFreshness } from './useFreshness'
 import { useSymbolImages } from './useSymbolImages'
@@ -24,10 +25,11 @@ export const StationLayer = memo(function StationLayer({ stations, selectedId = 
   const drawArea = useContext(DrawAreaContext)
   const followedIds = useSelector(selectFollowedIdSet)
   const freshness = useFreshness()
-  const shape = useMemo(
-    () => buildStationShape(stations, { drawArea, selectedId, followedIds, freshness }),
-    [stations, drawArea, selectedId, followedIds, freshness]
+  const buildShape = useMemo(
+    () => createStationShapeBuilder({ drawArea, selectedId, followedIds, freshness }),
+    [drawArea, selectedId, followedIds, freshness]
   )
+  const shape = useMemo(() => buildShape(stations), [buildShape, stations])
   const selectionFilter = useMemo(() => ['==', ['get', 'id'], selectedId ?? ''], [selectedId])
   useSymbolImages(shape)
 
@@ -47,9 +49,15 @@ export const StationLayer = memo(function StationLayer({ stations, selectedId = 
 })
 
 const createLayerStyles = colors => ({
-  dot: { circleRadius: 2.5, circleColor: colors.primary, circleOpacity: 0.55 },
+  dot: {
+    circleRadius: 3,
+    circleColor: colors.primary,
+    circleOpacity: 0.75,
+    circleStrokeColor: colors.background,
+    circleStrokeWidth: 1
+  },
   selection: {
-    circleRadius: 25,
+    circleRadius: 19,
     circleColor: colors.primary,
     circleOpacity: 0.16,
     circleStrokeColor: colors.primary,

@@ -9,6 +9,7 @@ import { COURSE_ARROW_IMAGE_KEY, MUTED_SYMBOL_OPACITY, SYMBOL_IMAGE_SIZE_PT, SYM
 
 const ARROW_SIZE_PT = 14
 const ARROW_DISTANCE_PT = 20
+const LABEL_SIZE_PT = 11
 const MUTED_LABEL_OPACITY = 0.7
 
 const buildOpacity = mutedOpacity => ['case', ['get', 'isMuted'], mutedOpacity, 1]
@@ -44,36 +45,41 @@ const OVERLAY_STYLE = {
   textIgnorePlacement: true
 }
 
-const createLabelStyle = colors => ({
+const createLabeledImageStyle = colors => ({
+  ...IMAGE_STYLE,
   textField: ['get', 'id'],
   textFont: MAP_FONTS,
-  textSize: 11,
-  // In ems. The label starts just outside its own symbol, with which it would otherwise collide.
-  textRadialOffset: 1.5,
-  textVariableAnchor: ['top', 'bottom'],
+  textSize: LABEL_SIZE_PT,
+  textAnchor: 'top',
+  textOffset: [0, SYMBOL_SIZE_PT / 2 / LABEL_SIZE_PT],
+  textLineHeight: 1,
+  textOptional: true,
   textPadding: 1,
   textMaxWidth: 20,
   textColor: colors.onSurface,
   textHaloColor: colors.background,
   textHaloWidth: 1.5,
   textOpacity: buildOpacity(MUTED_LABEL_OPACITY),
-  symbolSortKey: ['get', 'rank']
+  // A label gives way only to images that were placed before it, so placement runs from south to north.
+  symbolSortKey: ['get', 'lat']
 })
 
-/**
- * Draws the stations of the enclosing ShapeSource. Mapbox places the topmost layer first, so the labels lie below the
- * images and give way to them.
- */
+const ARROW_LAYER = { name: 'arrows', requiredProperty: 'courseDeg', style: ARROW_STYLE }
+
+const LAYERS_WITHOUT_TEXT = [ARROW_LAYER, { name: 'images', requiredProperty: 'image', style: IMAGE_STYLE }]
+
+const createLayersWithText = colors => [
+  ARROW_LAYER,
+  { name: 'labeledImages', requiredProperty: 'image', style: createLabeledImageStyle(colors) },
+  { name: 'overlays', requiredProperty: 'overlay', style: OVERLAY_STYLE }
+]
+
+/** Draws the stations of the enclosing ShapeSource. One text without glyphs would keep the whole source from rendering. */
 export const SymbolLayers = memo(function SymbolLayers({ sourceID }) {
   const { SymbolLayer } = useServices().map.components
   const { hasGlyphs } = useContext(MapStyleContext)
   const { colors } = useTheme()
-  const layers = [
-    hasGlyphs && { name: 'labels', requiredProperty: 'id', style: createLabelStyle(colors) },
-    { name: 'arrows', requiredProperty: 'courseDeg', style: ARROW_STYLE },
-    { name: 'images', requiredProperty: 'image', style: IMAGE_STYLE },
-    hasGlyphs && { name: 'overlays', requiredProperty: 'overlay', style: OVERLAY_STYLE }
-  ].filter(Boolean)
+  const layers = hasGlyphs ? createLayersWithText(colors) : LAYERS_WITHOUT_TEXT
 
   return layers.map(({ name, requiredProperty, style }) => (
     <SymbolLayer

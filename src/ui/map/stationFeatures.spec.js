@@ -1,18 +1,20 @@
 import { HOUR_MS } from '@widepath/domain'
 
+import { createStationShapeBuilder } from './createStationShapeBuilder'
 import { buildFeature } from './geoJson'
-import { buildStationShape, findPressedFeature } from './stationFeatures'
+import { findPressedFeature } from './stationFeatures'
 import { buildStation, REGION_VIEWPORT } from '../../../test/support/map/mapFixtures'
 
 function buildFeatures(stations, options) {
   const freshness = { now: Date.now(), isOffline: false }
   const defaults = { drawArea: REGION_VIEWPORT, selectedId: null, followedIds: new Set(), freshness }
-  return buildStationShape(stations.map(buildStation), { ...defaults, ...options }).features
+  const buildShape = createStationShapeBuilder({ ...defaults, ...options })
+  return buildShape(stations.map(buildStation)).features
 }
 
 const getSymbolIds = features => features.map(feature => feature.properties.id).filter(Boolean)
 
-describe('buildStationShape', () => {
+describe('the station shape', () => {
   it('gives an overlay symbol its character', () => {
     const [feature] = buildFeatures([{ id: 'Q3GW-10', symbolTable: 'I', symbolCode: '&' }])
 

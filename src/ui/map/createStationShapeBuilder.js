@@ -1,0 +1,68 @@
+import { buildCoordinates, buildFeature, buildFeatureCollection } from './geoJson'
+import { buildSymbolProperties } from './stationFeatures'
+import { isStationMuted } from '../../store/stations'
+import { containsPosition } from '../../tools/bounds'
+import { createCollisionGrid, getCellKey, projectPosition } from '../../tools/collisionGrid'
+import { isStationMoving } from '../../tools/isStationMoving'
+
+const DOTS_PER_SYMBOL_WIDTH = 2
+
+function getPriority(station, { selectedId, followedIds, freshness }) {
+  if (station.id === selectedId) return 'selected'
+  if (followedIds.has(station.id)) return 'followed'
+  if (isStationMuted(station, freshness)) return 'muted'
+  return isStationMoving(station) ? 'moving' : 'fixed'
+}
+
+function createMarker(station, options) {
+  const { zoom, bounds } = options.drawArea
+  if (!containsPosition(bounds, station)) return null
+  const { x, y } = projectPosition(station, zoom)
+  const dotKey = getCellKey(x * DOTS_PER_SYMBOL_WIDTH, y * DOTS_PER_SYMBOL_WIDTH)
+  return { station, x, y, dotKey, priority: getPriority(station, options) }
+}
+
+function placeMarkers(markers, freshness) {
+  const symbolGrid = createCollisionGrid()
+  const occupiedDotKeys = new Set()
+  const features = []
+  const dotCoordinates = []
+
+  for (const marker of markers) {
+    if (occupiedDotKeys.has(marker.dotKey)) continue
+    occupiedDotKeys.add(marker.dotKey)
+    const coordinates = buildCoordinates(marker.station)
+    if (symbolGrid.placePoint(marker)) {
+      features.push(buildFeature('Point', coordinates, buildSymbolProperties(marker.station, freshness)))
+    } else {
+      dotCoordinates.push(coordinates)
+    }
+  }
+  if (dotCoordinates.length > 0) features.push(buildFeature('MultiPoint', dotCoordinates, { isDots: true }))
+  return buildFeatureCollection(features)
+}
+
+/**
+ * Returns `stations => shape` for the options `{ drawArea, selectedId, followedIds, freshness }`. The shape has a symbol
+ * for each station that has room for one, and dots for the rest. Its size, and so the cost of ShapeSource serializing
+ * it, depends on the screen and not on the number of stations.
+ * Mapbox's collision detection cannot do this, as it would place a symbol's image, overlay and arrow separately.
+ */
+export function createStationShapeBuilder(options) {
+  // An update replaces only the stations that changed.
+  const markerByStation = new WeakMap()
+
+  return stations => {
+    // Each group keeps its order, so that an update does not change which of two neighbours gets the symbol.
+    const groups = { selected: [], followed: [], moving: [], fixed: [], muted: [] }
+    for (const station of stations) {
+      let marker = markerByStation.get(station)
+      if (marker === undefined) {
+        marker = createMarker(station, options)
+        markerByStation.set(station, marker)
+      }
+      if (marker) groups[marker.priority].push(marker)
+    }
+    return placeMarkers([].concat(...Object.values(groups)), options.freshness)
+  }
+}

@@ -1,0 +1,26 @@
+import { simulatorClient } from '../support/backend'
+import { launchApp } from '../support/browser'
+
+const launchWithoutLocation = () => launchApp({ permissions: { location: 'blocked' } })
+
+describe('a fresh install with location denied', () => {
+  it('opens on station symbols, without a centre button', async () => {
+    const app = await launchWithoutLocation()
+
+    await app.map.waitForFeature({ isMuted: false, stationCount: undefined })
+
+    await expect(app.getByRole('button', { name: 'Connection: Internet' })).toBeVisible()
+    await expect(app.getByRole('button', { name: 'Center on me' })).not.toBeVisible()
+  })
+
+  it('shows a tapped station without a distance', async () => {
+    const app = await launchWithoutLocation()
+    await app.map.moveCamera({ lat: 64.5, lon: -19.25, zoom: 10 })
+    await simulatorClient.injectLines(['Q4MAP-1>APRS,TCPIP*:!6430.00N/01915.00W-mountain hut'])
+
+    await app.map.tapFeature({ id: 'Q4MAP-1' })
+
+    await expect(app.getByText('mountain hut')).toBeVisible()
+    await expect(app.getByText(/\d\s(km|mi)\s[NESW]/)).not.toBeVisible()
+  })
+})
