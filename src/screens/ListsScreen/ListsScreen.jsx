@@ -1,3 +1,40 @@
-export function ListsScreen() {
-  return null
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
+import { useTranslation } from 'react-i18next'
+
+import { FollowedTab } from './components/FollowedTab'
+import { NearbyTab } from './components/NearbyTab'
+import { TabColumn } from './components/TabColumn'
+import { TabLabel } from './components/TabLabel'
+import { useStyles } from '../../styles'
+import { Screen } from '../../ui'
+
+const Tab = createMaterialTopTabNavigator()
+
+const renderColumn = ({ children }) => <TabColumn>{children}</TabColumn>
+const renderLabel = ({ children, focused }) => <TabLabel title={children} isFocused={focused} />
+
+export function ListsScreen({ navigation }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const searchAction = {
+    icon: 'magnify',
+    label: t('search.open'),
+    onPress: () => navigation.navigate('Search', { opensStationPage: true })
+  }
+  return (
+    <Screen isTabScreen isFullWidth title={t('lists.title')} actions={[searchAction]}>
+      <Tab.Navigator
+        screenLayout={renderColumn}
+        screenOptions={{ tabBarStyle: styles.tabBar, tabBarIndicatorStyle: styles.indicator, tabBarLabel: renderLabel }}
+      >
+        <Tab.Screen name="Nearby" component={NearbyTab} options={{ title: t('lists.nearby.title') }} />
+        <Tab.Screen name="Followed" component={FollowedTab} options={{ title: t('lists.followed.title') }} />
+      </Tab.Navigator>
+    </Screen>
+  )
 }
+
+const createStyles = ({ colors }) => ({
+  tabBar: { backgroundColor: colors.header, elevation: 0 },
+  indicator: { height: 3, backgroundColor: colors.headerAccent }
+})

@@ -1,3 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerSearchListeners } from './searchListeners'
+import { searchSlice } from './searchSlice'
 
-export const searchDomain = { slice: createSlice({ name: 'search', initialState: {}, reducers: {} }) }
+export * from './actions/loadOtherSsids'
+export * from './actions/locateSearchResult'
+export * from './searchSelectors'
+export { retrySearch, setSearchQuery } from './searchSlice'
+
+export const searchDomain = { slice: searchSlice, registerListeners: registerSearchListeners }

@@ -4,7 +4,7 @@ import { useCallback } from 'react'
 import { StationRow } from './StationRow'
 
 // By default FlashList scrolls along with the first visible row when the order changes.
-const FIXED_SCROLL_OFFSET = { disabled: true }
+export const FIXED_SCROLL_OFFSET = { disabled: true }
 
 const getKey = stationId => stationId
 

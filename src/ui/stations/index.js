@@ -1,4 +1,6 @@
 export * from './describeStation'
+export * from './FeedBanner'
+export * from './FeedFailure'
 export * from './MotionMeasurements'
 export * from './RfTag'
 export * from './StationActions'

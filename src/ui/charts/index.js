@@ -1,0 +1,2 @@
+export * from './ChartPlaceholder'
+export * from './TimeChart'
