@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -33,6 +33,7 @@ export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout
         animationOutTiming={durationMs}
         swipeDirection="down"
         propagateSwipe
+        onModalWillShow={() => Keyboard.dismiss()}
         onSwipeComplete={onDismiss}
         onBackdropPress={onDismiss}
         onBackButtonPress={onDismiss}
