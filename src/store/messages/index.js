@@ -1,5 +1,29 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerAlertListeners } from './alertListeners'
+import { registerHistoryListeners } from './historyListeners'
+import { registerInboxListeners } from './inboxListeners'
+import { messagesSlice } from './messagesSlice'
 
-export const messagesDomain = { slice: createSlice({ name: 'messages', initialState: {}, reducers: {} }) }
+export { deleteConversation, deleteMessage } from './actions/deletionActions'
+export { loadHistory } from './actions/loadHistory'
+export { retryMessage, sendMessage } from './actions/outgoingActions'
+export * from './messageSelectors'
+export {
+  closeConversation,
+  closeNotificationOffer,
+  dismissBanner,
+  markConversationRead,
+  openConversation,
+  setDraft
+} from './messagesSlice'
 
-export const selectUnreadCount = () => 0
+function registerListeners(startListening) {
+  registerHistoryListeners(startListening)
+  registerInboxListeners(startListening)
+  registerAlertListeners(startListening)
+}
+
+export const messagesDomain = {
+  slice: messagesSlice,
+  persistOptions: { whitelist: ['cursorByKey', 'draftByPeer', 'hasClosedNotificationOffer'] },
+  registerListeners
+}

@@ -4,7 +4,7 @@ import { outboxSlice } from './outboxSlice'
 export { enqueueAck, enqueueBeacon, enqueueMessage } from './actions/enqueueActions'
 export { cancelOutboxItem, receiveAck } from './actions/itemActions'
 export { reportOutboxStatus, selectOutboxStatus } from './outboxSlice'
-export { selectTransmitAvailability } from './transmitAvailability'
+export { selectCanAddRfPath, selectTransmitAvailability } from './transmitAvailability'
 
 export const outboxDomain = {
   slice: outboxSlice,

@@ -52,6 +52,12 @@ export function changeDelivery(item, path, changes) {
   return { ...item, deliveries: { ...item.deliveries, [path]: { ...item.deliveries[path], ...changes } } }
 }
 
+/** Starts `path` from its first transmission. An ack of an earlier attempt still counts. */
+export function requeueDelivery(item, path, dueAt) {
+  const wasAttempted = item.deliveries[path]?.wasAttempted ?? false
+  return changeDelivery(item, path, { ...QUEUED_DELIVERY, wasAttempted, dueAt })
+}
+
 /** Gives `paths` a final `outcome` that the server does not know of, so a document there has to be withdrawn. */
 export function endDeliveries(item, paths, outcome) {
   const needsWithdrawal = item.needsWithdrawal || (paths.includes('internet') && isPendingOnServer(item))

@@ -4,11 +4,20 @@ import { getTransmitPermission } from '@widepath/domain'
 import { selectIsOffline } from '../connection'
 import { selectProfile } from '../profile'
 import { selectIsTncConnected } from '../tnc'
+import { isPendingOnPath } from './outboxItems'
+import { selectItemByReferenceId } from './outboxSlice'
 
 export const selectTransmitPermission = createSelector(
   [selectProfile, selectIsTncConnected],
   (profile, isTncConnected) => getTransmitPermission({ profile, isTncConnected })
 )
+
+/** Without coverage, a message waits for the internet indefinitely, so the user may start RF for it again. */
+export function selectCanAddRfPath(state, id) {
+  const item = selectItemByReferenceId(state, id)
+  if (!item || !selectTransmitPermission(state).allowedPaths.includes('rf')) return false
+  return isPendingOnPath(item, 'internet') && !isPendingOnPath(item, 'rf')
+}
 
 function describePath({ blockReasons, selectedPaths }, path, isReachable) {
   const reason = blockReasons[path]

@@ -1,5 +1,6 @@
 export * from './delivery.js'
 export * from './fieldSchemas.js'
+export * from './inboxRecords.js'
 export * from './outboxItem.js'
 export * from './retrySchedule.js'
 export * from './transmitPermission.js'

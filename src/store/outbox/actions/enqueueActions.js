@@ -4,10 +4,10 @@ import { shallowEqual } from 'react-redux'
 import * as v from 'valibot'
 
 import { selectProfile } from '../../profile'
-import { buildItem, getPendingPaths, isPendingOnPath } from '../outboxItems'
+import { buildItem, getPendingPaths, isPendingOnPath, requeueDelivery } from '../outboxItems'
 import { addItem, selectItemByReferenceId, selectItems } from '../outboxSlice'
-import { selectTransmitPermission } from '../transmitAvailability'
-import { cancelOutboxItem, expireItem, reportItem } from './itemActions'
+import { selectCanAddRfPath, selectTransmitPermission } from '../transmitAvailability'
+import { cancelOutboxItem, expireItem, reportItem, updateItem } from './itemActions'
 
 // Keeps the persisted queue under 1 MB.
 const MAX_ITEM_COUNT = 1000
@@ -48,14 +48,23 @@ const appendItem = (fields, options) => dispatch => {
   return QUEUED
 }
 
+const addRfPath =
+  item =>
+  (dispatch, _getState, { timing }) => {
+    const dueAtByPath = getDueAtByPath(['rf'], [item], timing.minRetransmitIntervalMs)
+    dispatch(updateItem(item.id, () => requeueDelivery(item, 'rf', dueAtByPath.rf)))
+    return QUEUED
+  }
+
 /**
  * Queues a message and returns `{ isQueued, reason }`, as the other two thunks do.
- * Calling it again with the same `id` retries a message that has ended, and does nothing to a pending one.
+ * Calling it again with the same `id` retries a message that has ended. A pending one can only gain the RF path.
  */
 export const enqueueMessage =
   ({ id, ...content }) =>
   (dispatch, getState, { timing }) => {
     const previousItem = selectItemByReferenceId(getState(), id)
+    if (selectCanAddRfPath(getState(), id)) return dispatch(addRfPath(previousItem))
     if (previousItem && getPendingPaths(previousItem).length > 0) return QUEUED
 
     const { fields, reason } = prepareFields(getState(), 'message', content)
