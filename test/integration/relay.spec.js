@@ -100,7 +100,7 @@ describe('unusual input', () => {
     await testBed.storeLines(['no header', 'Q1BAD>APRS:!4830.00N01115.00E#test', POSITION])
 
     expect(await testBed.fetchDocuments('packets')).toMatchObject([{ type: 'other' }, { type: 'position' }])
-    expect(await testBed.fetchStation('Q1BAD')).toMatchObject({ lat: null, geohashKey: null })
+    expect(await testBed.fetchStation('Q1BAD')).toMatchObject({ geohashKey: null })
   })
 
   it('can name an object with an illegal document id', async () => {

@@ -2,7 +2,7 @@ import { normalizeStationId } from '@widepath/aprs'
 
 import { MINUTE_MS, SECOND_MS } from '../durations.js'
 import { appendRecentPosition, hashPayload, isDelayedPosition } from './recentPositions.js'
-import { copyStation, createStation } from './station.js'
+import { createStation } from './station.js'
 
 // Network delay dominates a shorter interval, and a longer one no longer describes the current climb.
 const MIN_CLIMB_INTERVAL_MS = 5 * SECOND_MS
@@ -57,7 +57,7 @@ export function getPacketStationId(packet) {
  * modified. A packet replaces only the reports that it carries.
  */
 export function mergePacket(knownStation, packet, { receivedAt, source }) {
-  const station = knownStation ? copyStation(knownStation) : createStation(getPacketStationId(packet))
+  const station = Object.assign(createStation(getPacketStationId(packet)), knownStation)
   station.lastHeardAt = Math.max(station.lastHeardAt ?? receivedAt, receivedAt)
   station.source = source
   station.path = packet.path.join(',')

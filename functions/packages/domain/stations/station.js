@@ -34,11 +34,6 @@ export function createStation(id) {
   }
 }
 
-/** V8 is many times slower at adding fields to a copy made with the spread syntax. */
-export function copyStation(station) {
-  return Object.assign(createStation(station.id), station)
-}
-
 /** Returns whether the station has a marker, whatever its age. */
 export function isPlottable(station) {
   return station.lat !== null && !station.isKilled
