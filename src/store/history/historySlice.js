@@ -1,10 +1,16 @@
 import { createSlice, original } from '@reduxjs/toolkit'
-import { getPacketStationId } from '@widepath/domain'
 
-import { limitRfPackets } from './limitRfPackets'
 import { formatLogKey, LOG_KINDS } from './logKinds'
-import { appendOlderPackets, createLog, mergeNewestPackets, prependRfPacket, truncateLog } from './packetLog'
-import { acceptRfPacket } from '../stations'
+import {
+  addRfPackets,
+  appendOlderPackets,
+  createLog,
+  mergeNewestPackets,
+  mergeRfPackets,
+  truncateLog
+} from './packetLog'
+
+export const MAX_RF_PACKET_COUNT = 2000
 
 // A closed log is retained, so that reopening it works offline and reads only the newer packets.
 const MAX_CLOSED_LOG_COUNT = 30
@@ -14,18 +20,6 @@ const MAX_CLOSED_LOG_PACKET_COUNT = 500
 function updateLog(state, logKey, getNextLog) {
   const log = original(state).logByKey[logKey]
   if (log) state.logByKey[logKey] = getNextLog(log)
-}
-
-function archiveRfPacket(state, { payload: { packet, receivedAt } }) {
-  if (!packet.isArchivable) return
-  const { rfPackets } = original(state)
-  const stationId = getPacketStationId(packet)
-  const id = (rfPackets[0]?.id ?? 0) + 1
-  const rfPacket = { id, stationId, raw: packet.raw, type: packet.type, source: 'rf', receivedAt }
-  state.rfPackets = limitRfPackets([rfPacket, ...rfPackets])
-  for (const kind of Object.keys(LOG_KINDS)) {
-    updateLog(state, formatLogKey(kind, stationId), log => prependRfPacket(log, rfPacket))
-  }
 }
 
 export const historySlice = createSlice({
@@ -55,7 +49,12 @@ export const historySlice = createSlice({
       for (const evictedKey of state.closedKeys.splice(MAX_CLOSED_LOG_COUNT)) delete state.logByKey[evictedKey]
     },
     receiveNewestPackets(state, { payload: { logKey, ...result } }) {
-      updateLog(state, logKey, log => ({ ...mergeNewestPackets(log, result), loadStatus: 'loaded' }))
+      updateLog(state, logKey, log => ({
+        ...mergeNewestPackets(log, result),
+        loadStatus: 'loaded',
+        // The server answers again, so a failed page can be requested again.
+        pageStatus: log.pageStatus === 'failed' ? 'idle' : log.pageStatus
+      }))
     },
     reportListenerFailure(state, { payload: logKey }) {
       updateLog(state, logKey, log => ({ ...log, loadStatus: 'failed' }))
@@ -65,10 +64,12 @@ export const historySlice = createSlice({
     },
     setPageStatus(state, { payload: { logKey, pageStatus } }) {
       updateLog(state, logKey, log => ({ ...log, pageStatus }))
+    },
+    receiveRfPackets(state, { payload: packets }) {
+      const { logByKey, rfPackets } = original(state)
+      state.rfPackets = mergeRfPackets(rfPackets, packets, MAX_RF_PACKET_COUNT)
+      for (const logKey of Object.keys(logByKey)) updateLog(state, logKey, log => addRfPackets(log, packets))
     }
-  },
-  extraReducers: builder => {
-    builder.addCase(acceptRfPacket, archiveRfPacket)
   }
 })
 
@@ -81,7 +82,8 @@ export const {
   receiveNewestPackets,
   reportListenerFailure,
   receiveOlderPackets,
-  setPageStatus
+  setPageStatus,
+  receiveRfPackets
 } = historySlice.actions
 
 /** A station's history or trail is live from an acquisition until its release. */

@@ -1,13 +1,21 @@
-import { registerHistoryListeners } from './historyListeners'
 import { historySlice } from './historySlice'
+import { registerLogListeners } from './logListeners'
+import { registerRfArchiveListeners } from './rfArchiveListeners'
 
 export * from './actions/pagingActions'
-export * from './historySelectors'
+export {
+  selectHistoryDurationMs,
+  selectHistoryStatus,
+  selectPackets,
+  selectTelemetrySamples,
+  selectTrail,
+  selectWeatherSamples
+} from './historySelectors'
 export { acquireHistory, acquireTrail, releaseHistory, releaseTrail, retryHistory } from './historySlice'
 
-export const historyDomain = {
-  slice: historySlice,
-  // The server has its own packets. Those that only the phone's radio heard exist nowhere else.
-  persistOptions: { whitelist: ['rfPackets'], throttle: 10_000 },
-  registerListeners: registerHistoryListeners
+function registerListeners(startListening) {
+  registerLogListeners(startListening)
+  registerRfArchiveListeners(startListening)
 }
+
+export const historyDomain = { slice: historySlice, registerListeners }

@@ -8,15 +8,17 @@ export const compareNewestFirst = (first, second) => second.receivedAt - first.r
  */
 export function createLog({ kind, stationId, sinceAt }, previousLog, rfPackets) {
   const serverPackets = previousLog?.serverPackets.filter(packet => packet.receivedAt >= sinceAt) ?? []
-  return {
+  const log = {
     kind,
+    stationId,
     sinceAt,
     serverPackets,
-    rfPackets: rfPackets.filter(packet => packet.stationId === stationId && packet.receivedAt >= sinceAt),
+    rfPackets: [],
     completeSinceAt: serverPackets.length > 0 ? Math.max(previousLog.completeSinceAt, sinceAt) : Infinity,
     loadStatus: 'loading',
     pageStatus: 'idle'
   }
+  return addRfPackets(log, rfPackets)
 }
 
 // Packets that were not loaded can share the timestamp of the oldest loaded one.
@@ -52,6 +54,18 @@ export function appendOlderPackets(log, page) {
   return { ...log, serverPackets: log.serverPackets.concat(page.packets), completeSinceAt: getCompleteSinceAt(page) }
 }
 
-export function prependRfPacket(log, packet) {
-  return { ...log, rfPackets: [packet, ...log.rfPackets].slice(0, LOG_KINDS[log.kind].maxPacketCount) }
+/** Returns the newest `maxPacketCount` packets of both lists, each once. */
+export function mergeRfPackets(knownPackets, addedPackets, maxPacketCount) {
+  const addedIds = new Set(addedPackets.map(packet => packet.id))
+  return addedPackets
+    .concat(knownPackets.filter(packet => !addedIds.has(packet.id)))
+    .sort(compareNewestFirst)
+    .slice(0, maxPacketCount)
+}
+
+/** Adds those of the RF `packets` that belong to the log. */
+export function addRfPackets(log, packets) {
+  const ownPackets = packets.filter(packet => packet.stationId === log.stationId && packet.receivedAt >= log.sinceAt)
+  if (ownPackets.length === 0) return log
+  return { ...log, rfPackets: mergeRfPackets(log.rfPackets, ownPackets, LOG_KINDS[log.kind].maxPacketCount) }
 }

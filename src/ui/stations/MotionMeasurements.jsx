@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
+import { MeasurementList } from './MeasurementList'
 import { isAirborne } from '../../tools/isAirborne'
 import { useFormatters } from '../hooks/useFormatters'
-import { Measurement, MeasurementGrid } from '../Measurement'
 
 function buildMeasurements(station, t, { getMeasurement, formatNumber, formatCompassPoint }) {
   const { speedKmh, courseDeg, altitudeM, climbRateMps } = station
@@ -23,13 +23,6 @@ function buildMeasurements(station, t, { getMeasurement, formatNumber, formatCom
 /** Speed, course, altitude and climb rate, as far as the station reports them. */
 export function MotionMeasurements({ station }) {
   const { t } = useTranslation()
-  const measurements = buildMeasurements(station, t, useFormatters())
-  if (measurements.length === 0) return null
-  return (
-    <MeasurementGrid>
-      {measurements.map(measurement => (
-        <Measurement key={measurement.label} {...measurement} />
-      ))}
-    </MeasurementGrid>
-  )
+  const formatters = useFormatters()
+  return <MeasurementList measurements={buildMeasurements(station, t, formatters)} />
 }

@@ -1,6 +1,7 @@
 export * from './describeStation'
 export * from './FeedBanner'
 export * from './FeedFailure'
+export * from './MeasurementList'
 export * from './MotionMeasurements'
 export * from './RfTag'
 export * from './StationActions'

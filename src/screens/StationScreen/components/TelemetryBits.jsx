@@ -8,7 +8,7 @@ function buildChipProps({ index, label, unit, isActive }, t) {
   const name = label ?? t('station.telemetry.bit', { number: index + 1 })
   if (!isActive) return { icon: 'circle-outline', tone: 'inactive', label: t('station.telemetry.bitOff', { name }) }
   return {
-    icon: 'circle',
+    icon: 'check-circle',
     tone: 'info',
     label: unit ? t('station.telemetry.bitState', { name, state: unit }) : t('station.telemetry.bitOn', { name })
   }

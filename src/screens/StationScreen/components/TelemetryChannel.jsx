@@ -47,5 +47,5 @@ export function TelemetryChannel({ station, channel, chartDurationMs }) {
 }
 
 const createStyles = ({ space }) => ({
-  channel: { width: '100%', gap: space / 2 }
+  channel: { width: '100%', gap: space / 2, paddingBottom: space }
 })

@@ -5,7 +5,8 @@ import { ReportAge } from './ReportAge'
 import { WeatherCharts } from './WeatherCharts'
 import { WindSummary } from './WindSummary'
 import { useStyles } from '../../../styles'
-import { Card, Measurement, MeasurementGrid, Section, Text, useFormatters } from '../../../ui'
+import { Card, Section, Text, useFormatters } from '../../../ui'
+import { MeasurementList } from '../../../ui/stations'
 import { getReportedFields } from '../weatherFields'
 
 const GRID_FIELD_NAMES = ['pressureHpa', 'humidityPct', 'rainMm1h', 'rainMm24h']
@@ -16,7 +17,10 @@ export function WeatherSection({ station }) {
   const { getMeasurement } = useFormatters()
   const { weather } = station
   const temperature = weather.tempC !== null && getMeasurement('tempC', weather.tempC)
-  const gridFields = getReportedFields(weather, GRID_FIELD_NAMES)
+  const measurements = getReportedFields(weather, GRID_FIELD_NAMES).map(({ name, quantity }) => ({
+    label: t(`station.weather.fields.${name}`),
+    ...getMeasurement(quantity, weather[name])
+  }))
   return (
     <Section title={t('station.weather.title')} isPadded>
       <Card>
@@ -29,17 +33,7 @@ export function WeatherSection({ station }) {
           )}
           <WindSummary weather={weather} />
         </View>
-        {gridFields.length > 0 && (
-          <MeasurementGrid>
-            {gridFields.map(({ name, quantity }) => (
-              <Measurement
-                key={name}
-                label={t(`station.weather.fields.${name}`)}
-                {...getMeasurement(quantity, weather[name])}
-              />
-            ))}
-          </MeasurementGrid>
-        )}
+        <MeasurementList measurements={measurements} />
         <WeatherCharts station={station} />
       </Card>
     </Section>

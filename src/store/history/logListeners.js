@@ -47,6 +47,6 @@ function subscribeToLog(subscriptionKey, { dispatch, getState, extra: { stationF
   }
 }
 
-export function registerHistoryListeners(startListening) {
+export function registerLogListeners(startListening) {
   syncSubscriptions(startListening, { selectKeys: selectSubscriptionKeys, subscribe: subscribeToLog })
 }
