@@ -1,6 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit'
 
-import { formatLogKey, LOG_KINDS } from './logKinds'
 import {
   addRfPackets,
   appendOlderPackets,

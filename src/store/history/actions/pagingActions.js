@@ -3,8 +3,15 @@ import { getHistoryCutoffAt, selectHistoryLog, selectHistoryStatus } from '../hi
 import { receiveOlderPackets, setPageStatus } from '../historySlice'
 import { formatLogKey, LOG_KINDS } from '../logKinds'
 
-// The largest packet query that the rules allow. It covers almost 7 days at one packet every 5 minutes.
+// The largest packet query that the rules allow.
+const MAX_PAGE_SIZE = 2000
+// Covers almost 7 days at one packet every 5 minutes.
 const MAX_CHART_PACKET_COUNT = 2000
+
+// Each page makes the selectors process the whole history, so pages grow with it to keep the total cost linear.
+function getPageSize(packetCount) {
+  return Math.min(Math.max(LOG_KINDS.history.pageSize, Math.ceil(packetCount / 2)), MAX_PAGE_SIZE)
+}
 
 /** Extends a partial history back to `sinceAt`, or until it has `maxPacketCount` packets. */
 const extendHistory =
@@ -28,10 +35,9 @@ const extendHistory =
 export const loadOlderPackets = stationId => async (dispatch, getState) => {
   if (selectHistoryStatus(getState(), stationId) !== 'partial') return
   const { sinceAt, serverPackets } = selectHistoryLog(getState(), stationId)
-  const { pageSize, maxPacketCount } = LOG_KINDS.history
-  await dispatch(
-    extendHistory(stationId, { sinceAt, maxPacketCount: Math.min(serverPackets.length + pageSize, maxPacketCount) })
-  )
+  const nextPacketCount = serverPackets.length + getPageSize(serverPackets.length)
+  const maxPacketCount = Math.min(nextPacketCount, LOG_KINDS.history.maxPacketCount)
+  await dispatch(extendHistory(stationId, { sinceAt, maxPacketCount }))
 }
 
 /** Loads the packets of the last `durationMs` in one query. It does nothing unless the status is 'partial'. */
