@@ -1,3 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { registerTracksListeners } from './tracksListeners'
+import { tracksSlice } from './tracksSlice'
 
-export const tracksDomain = { slice: createSlice({ name: 'tracks', initialState: {}, reducers: {} }) }
+export * from './actions/exportTrack'
+export * from './actions/loadTracks'
+export { pauseRecording, resumeRecording, startRecording, stopRecording } from './actions/recordingActions'
+export * from './actions/savedTrackActions'
+export { getRecordingDurationMs } from './recording'
+export * from './selectGpsStatus'
+export * from './tracksSlice'
+
+export const tracksDomain = { slice: tracksSlice, registerListeners: registerTracksListeners }
