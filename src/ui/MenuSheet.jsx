@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useStyles } from '../styles'
 import { BottomSheet } from './BottomSheet'
@@ -16,13 +16,16 @@ export function MenuSheet({ title, children, ...sheetProps }) {
           {title}
         </Text>
       )}
-      <ScrollView>{children}</ScrollView>
+      <ScrollView>
+        {/* A touch that reaches react-native-modal's pan responder blocks native scrolling. */}
+        <View onStartShouldSetResponder={() => true}>{children}</View>
+      </ScrollView>
     </BottomSheet>
   )
 }
 
 /** A sheet of `actions`, each `{ icon, label, description, onPress }`. It dismisses itself before an action runs. */
-export function ActionSheet({ actions, ...sheetProps }) {
+export function ActionSheet({ actions, children, ...sheetProps }) {
   function handlePress(action) {
     sheetProps.onDismiss()
     action.onPress()
@@ -30,6 +33,7 @@ export function ActionSheet({ actions, ...sheetProps }) {
 
   return (
     <MenuSheet {...sheetProps}>
+      {children}
       {actions.map(action => (
         <ListRow
           key={action.label}
