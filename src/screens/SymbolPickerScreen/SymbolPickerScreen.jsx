@@ -1,3 +1,52 @@
-export function SymbolPickerScreen() {
-  return null
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { OverlayPicker } from './components/OverlayPicker'
+import { SelectedSymbol } from './components/SelectedSymbol'
+import { SymbolGrid } from './components/SymbolGrid'
+import { searchSymbols } from './searchSymbols'
+import { useStyles } from '../../styles'
+import { EmptyState, Screen, TextField } from '../../ui'
+import { FormFooter } from '../../ui/forms'
+
+// Only symbols of the alternate table can carry an overlay.
+const PRIMARY_TABLE = '/'
+
+export function SymbolPickerScreen({ navigation, route }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const [query, setQuery] = useState('')
+  const [pickedSymbol, setPickedSymbol] = useState(route.params)
+  const symbols = useMemo(() => searchSymbols(query, t), [query, t])
+  return (
+    <Screen title={t('symbolPicker.title')}>
+      <TextField
+        label={t('symbolPicker.search')}
+        value={query}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.search}
+        onChangeText={setQuery}
+      />
+      {symbols.length > 0 ? (
+        <SymbolGrid symbols={symbols} pickedSymbol={pickedSymbol} onPick={setPickedSymbol} />
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title={t('symbolPicker.noResultsTitle')}
+          description={t('symbolPicker.noResultsDescription')}
+          action={{ variant: 'tonal', label: t('symbolPicker.clearSearch'), onPress: () => setQuery('') }}
+        />
+      )}
+      <FormFooter>
+        {pickedSymbol.symbolTable !== PRIMARY_TABLE && <OverlayPicker symbol={pickedSymbol} onPick={setPickedSymbol} />}
+        <SelectedSymbol symbol={pickedSymbol} onConfirm={() => navigation.popTo('Identity', { pickedSymbol })} />
+      </FormFooter>
+    </Screen>
+  )
 }
+
+const createStyles = ({ space, sizes }) => ({
+  search: { marginHorizontal: sizes.margin, marginVertical: space }
+})

@@ -31,6 +31,7 @@ export function BeaconSplitButton({ isBusy, onSend, onOpenStatus }) {
       <Touchable
         aria-label={t('beacon.sendNow')}
         aria-busy={isBusy}
+        accessibilityHint={caption}
         disabled={isBlocked || isBusy}
         style={styles.sendSegment}
         onPress={onSend}
@@ -46,7 +47,7 @@ export function BeaconSplitButton({ isBusy, onSend, onOpenStatus }) {
         </View>
       </Touchable>
       <View style={[styles.divider, { backgroundColor: colors[color] }]} />
-      <Touchable aria-label={t('beacon.statusLabel', { caption })} style={styles.statusSegment} onPress={onOpenStatus}>
+      <Touchable aria-label={t('beacon.status')} style={styles.statusSegment} onPress={onOpenStatus}>
         <Icon name={hasWarning ? 'alert-circle' : 'chevron-up'} color={isBlocked ? 'error' : color} />
       </Touchable>
     </View>

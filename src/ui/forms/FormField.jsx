@@ -1,0 +1,34 @@
+import { useController } from 'react-hook-form'
+
+import { TextField } from '../TextField'
+
+/**
+ * A TextField for the field `name` of the enclosing FormProvider. `formatError` turns an error code into text.
+ * `onChangeText` and `onBlur` run before the form handles the event.
+ */
+export function FormField({ name, formatError, errorText, onChangeText, onBlur, ...fieldProps }) {
+  const { field, fieldState } = useController({ name })
+  const { ref, value } = field
+
+  function handleChangeText(text) {
+    onChangeText?.(text)
+    field.onChange(text)
+  }
+
+  function handleBlur() {
+    onBlur?.()
+    field.onBlur()
+  }
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      errorText={fieldState.error ? formatError(fieldState.error.message) : errorText}
+      returnKeyType="done"
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      {...fieldProps}
+    />
+  )
+}

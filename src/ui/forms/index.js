@@ -1,0 +1,4 @@
+export * from './FormField'
+export * from './FormFooter'
+export * from './RemoveButton'
+export * from './useDiscardConfirmation'
