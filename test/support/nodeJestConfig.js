@@ -7,7 +7,10 @@ module.exports = {
   transform: {
     '\\.m?js$': [
       'babel-jest',
-      { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' }, exclude: ['transform-dynamic-import'] }]]
+      }
     ]
   },
   transformIgnorePatterns: ['/node_modules/(?!debounce/)']

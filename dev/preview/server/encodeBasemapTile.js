@@ -1,4 +1,3 @@
-import { GeoJSONVT } from '@maplibre/geojson-vt'
 import { fromGeojsonVt } from '@maplibre/vt-pbf'
 
 import { loadBasemapFeatures } from './loadBasemapFeatures.js'
@@ -6,15 +5,18 @@ import { loadBasemapFeatures } from './loadBasemapFeatures.js'
 const INDEX_OPTIONS = { indexMaxZoom: 0 }
 const TILE_OPTIONS = { version: 2, extent: 4096 }
 
-let layerIndexes = null
+let layerIndexesPromise = null
 
-function buildLayerIndexes() {
+async function buildLayerIndexes() {
+  // Jest compiles a static import to require(), for which this package exports nothing.
+  const { GeoJSONVT } = await import('@maplibre/geojson-vt')
   return Object.entries(loadBasemapFeatures()).map(([name, geoJson]) => [name, new GeoJSONVT(geoJson, INDEX_OPTIONS)])
 }
 
 /** Returns one vector tile of the offline basemap. */
-export function encodeBasemapTile({ zoom, column, row }) {
-  layerIndexes ??= buildLayerIndexes()
+export async function encodeBasemapTile({ zoom, column, row }) {
+  layerIndexesPromise ??= buildLayerIndexes()
+  const layerIndexes = await layerIndexesPromise
   const layerTiles = layerIndexes
     .map(([name, index]) => [name, index.getTile(zoom, column, row)])
     .filter(([, tile]) => tile !== null)

@@ -6,9 +6,9 @@ import { encodeBasemapTile } from './encodeBasemapTile.js'
 import { FONT_DIRECTORIES, renderPhonePage } from './renderPhonePage.js'
 import { listenOnLoopback, LOOPBACK_HOST } from '../../loopback.js'
 
-function sendBasemapTile({ params }, response) {
+async function sendBasemapTile({ params }, response) {
   response.send(
-    encodeBasemapTile({ zoom: Number(params.zoom), column: Number(params.column), row: Number(params.row) })
+    await encodeBasemapTile({ zoom: Number(params.zoom), column: Number(params.column), row: Number(params.row) })
   )
 }
 
