@@ -8,6 +8,7 @@ import {
   setMapFilter,
   showStationOnMap
 } from '../../../src/store/map'
+import { selectStationById } from '../../../src/store/stations'
 import { connectFakeTnc, TCP_TNC_CONFIG } from '../../fakes/connectFakeTnc'
 import { OPERATOR_PROFILE } from '../../preview/phone/presets'
 
@@ -42,13 +43,18 @@ function simulateUncachedStyle({ map: { components } }) {
   const { MapView } = components
   components.MapView = function OfflineMapView(props) {
     useEffect(() => props.onMapLoadingError?.())
-    return createElement(MapView, props)
+    return createElement(MapView, { ...props, onDidFinishLoadingStyle: undefined })
   }
 }
 
 function simulateMissingToken({ map }) {
   const error = Object.assign(new Error('MAPBOX_ACCESS_TOKEN is not set'), { code: 'missingToken' })
   map.initialize = () => Promise.reject(error)
+}
+
+function buildColocatedStations(store, stationId) {
+  const station = selectStationById(store.getState(), stationId)
+  return ['QE6GW-13', 'QE6GW-B', 'QE6GW-C'].map(id => ({ ...station, id }))
 }
 
 const followVehicle = ({ store }) => store.dispatch(addFollow('QK6TRV-9'))
@@ -79,6 +85,7 @@ export const scenes = [
     name: 'sheetAfterPan',
     async act(controls) {
       await selectStation(controls, 'QE6GW-10')
+      controls.services.stationFeed.setStations(buildColocatedStations(controls.store, 'QE6GW-10'))
       await moveMap(controls, { zoom: 8 })
     }
   },
@@ -123,7 +130,10 @@ export const scenes = [
     profile: OPERATOR_PROFILE,
     configure: simulateUncachedStyle,
     arrange: ({ disconnectNetwork }) => disconnectNetwork(),
-    act: controls => receiveRfStations(controls)
+    async act(controls) {
+      await controls.waitForText('map.noBaseMap')
+      await receiveRfStations(controls)
+    }
   },
   { name: 'missingToken', configure: simulateMissingToken },
   { name: 'landscapeSheet', size: { width: 844, height: 390 }, act: controls => selectStation(controls, 'QK6TRV-9') }

@@ -73,7 +73,8 @@ const createStyles = ({ space }) => ({
   buttons: {
     position: 'absolute',
     right: space * 1.5,
-    bottom: space * 2,
+    // Leaves the row of Mapbox's logo and attribution uncovered.
+    bottom: space * 4,
     alignItems: 'flex-end',
     gap: space * 1.5,
     pointerEvents: 'box-none'

@@ -235,10 +235,15 @@ describe('the map status', () => {
 })
 
 describe('an unavailable Mapbox style', () => {
+  function reportLoadingError() {
+    fireEvent(getMapView(), 'mapLoadingError')
+    return advanceTime(2000)
+  }
+
   it('is replaced by a local style with symbols and without text layers', async () => {
     await renderMap()
 
-    fireEvent(getMapView(), 'mapLoadingError')
+    await reportLoadingError()
 
     expect(JSON.parse(getMapView().props.styleJSON).sources).toEqual({})
     expect(screen.getByTestId('stations-images')).toBeOnTheScreen()
@@ -257,14 +262,24 @@ describe('an unavailable Mapbox style', () => {
     await renderMap()
     fireEvent(getMapView(), 'didFinishLoadingStyle')
 
+    await reportLoadingError()
+
+    expect(getMapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11')
+  })
+
+  it('is not assumed from an error that precedes a cached style', async () => {
+    await renderMap()
     fireEvent(getMapView(), 'mapLoadingError')
+
+    fireEvent(getMapView(), 'didFinishLoadingStyle')
+    await advanceTime(8000)
 
     expect(getMapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11')
   })
 
   it('is requested again when the connection returns', async () => {
     const { services } = await renderMap({ arrange: app => setConnected(app.services, false) })
-    fireEvent(getMapView(), 'mapLoadingError')
+    await reportLoadingError()
 
     await applyChange(() => setConnected(services, true))
 

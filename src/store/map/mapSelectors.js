@@ -52,9 +52,7 @@ const SELECTOR_BY_FILTER = {
 }
 const NO_STATIONS = []
 
-/** Empty while the map is inactive, so that its hidden layers are not rebuilt for the updates of other screens. */
-export const selectFilteredStations = state =>
-  state.map.isActive ? SELECTOR_BY_FILTER[selectMapFilter(state)](state) : NO_STATIONS
+export const selectFilteredStations = state => SELECTOR_BY_FILTER[selectMapFilter(state)](state)
 
 /** The stations to draw individually: the highlighted one and, unless `isClustered`, those that pass the filter. */
 export const selectUnclusteredStations = createSelector(

@@ -72,5 +72,5 @@ export function InitializedMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  fallbackNote: { position: 'absolute', maxWidth: '55%' }
+  fallbackNote: { position: 'absolute', maxWidth: '40%' }
 })

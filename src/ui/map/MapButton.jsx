@@ -13,7 +13,13 @@ export function MapButton({ isActive = false, style, ...iconButtonProps }) {
   )
 }
 
-const createStyles = ({ colors, space, floatingShadow }) => ({
-  button: { borderRadius: space * 1.75, backgroundColor: colors.surface, boxShadow: floatingShadow },
+const createStyles = ({ dark, colors, space, floatingShadow }) => ({
+  button: {
+    borderRadius: space * 1.75,
+    borderWidth: dark ? 1 : 0,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow
+  },
   activeButton: { backgroundColor: colors.primary }
 })

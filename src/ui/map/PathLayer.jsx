@@ -23,10 +23,10 @@ export const PathLayer = memo(function PathLayer({ id, segments, color = 'primar
   const { colors } = useTheme()
   const lineStyle = { lineColor: colors[color], lineWidth: width, lineCap: 'round', lineJoin: 'round' }
   const vertexStyle = {
-    circleRadius: ['interpolate', ['linear'], ['zoom'], 9, 0, 12, 2.5],
+    circleRadius: ['interpolate', ['linear'], ['zoom'], 8, 0, 10, 2.5],
     circleColor: colors.background,
     circleStrokeColor: colors[color],
-    circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 9, 0, 12, 1.5]
+    circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 8, 0, 10, 1.5]
   }
   return (
     <ShapeSource id={id} shape={buildPathShape(segments, hasVertices)}>

@@ -6,7 +6,8 @@ import { useTheme } from '../../styles'
 
 const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11'
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11'
-const STYLE_LOAD_TIMEOUT_MS = 8000
+// Offline, Mapbox can report a failed request and still load the style from its cache a moment later.
+const TIMEOUT_MS_BY_LOAD_STATUS = { loading: 8000, loadingAfterError: 2000 }
 
 function buildFallbackStyleJson(backgroundColor) {
   const backgroundLayer = { id: 'background', type: 'background', paint: { 'background-color': backgroundColor } }
@@ -24,15 +25,21 @@ export function useMapStyle() {
   const [result, setResult] = useState(null)
   const loadStatus = result?.styleURL === styleURL ? result.loadStatus : 'loading'
 
-  const handleFailure = useCallback(() => setResult({ styleURL, loadStatus: 'failed' }), [styleURL])
+  // Once the style has loaded, an error concerns a single tile.
+  const handleError = useCallback(
+    () =>
+      setResult(current => (current?.styleURL === styleURL ? current : { styleURL, loadStatus: 'loadingAfterError' })),
+    [styleURL]
+  )
   const handleLoad = useCallback(() => setResult({ styleURL, loadStatus: 'loaded' }), [styleURL])
   const retryStyle = useCallback(() => setResult(current => (current?.loadStatus === 'failed' ? null : current)), [])
 
   useEffect(() => {
-    if (loadStatus !== 'loading') return undefined
-    const timerId = setTimeout(handleFailure, STYLE_LOAD_TIMEOUT_MS)
+    const timeoutMs = TIMEOUT_MS_BY_LOAD_STATUS[loadStatus]
+    if (!timeoutMs) return undefined
+    const timerId = setTimeout(() => setResult({ styleURL, loadStatus: 'failed' }), timeoutMs)
     return () => clearTimeout(timerId)
-  }, [handleFailure, loadStatus])
+  }, [loadStatus, styleURL])
 
   useEffect(() => {
     if (isOnline) retryStyle()
@@ -41,11 +48,9 @@ export function useMapStyle() {
   if (loadStatus === 'failed') {
     return { isFallback: true, retryStyle, styleProps: { styleJSON: buildFallbackStyleJson(colors.surfaceVariant) } }
   }
-  // Once the style has loaded, onMapLoadingError reports single tiles.
-  const onMapLoadingError = loadStatus === 'loading' ? handleFailure : undefined
   return {
     isFallback: false,
     retryStyle,
-    styleProps: { styleURL, onDidFinishLoadingStyle: handleLoad, onMapLoadingError }
+    styleProps: { styleURL, onDidFinishLoadingStyle: handleLoad, onMapLoadingError: handleError }
   }
 }

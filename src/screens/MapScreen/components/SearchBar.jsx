@@ -25,11 +25,13 @@ export function SearchBar() {
   )
 }
 
-const createStyles = ({ colors, space, floatingShadow }) => ({
+const createStyles = ({ dark, colors, space, floatingShadow }) => ({
   bar: {
     flexDirection: 'row',
     paddingRight: space * 1.25,
     borderRadius: space * 3.25,
+    borderWidth: dark ? 1 : 0,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
     boxShadow: floatingShadow
   },

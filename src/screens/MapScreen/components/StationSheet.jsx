@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 import { ScrollView } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { CoveredStations } from './CoveredStations'
@@ -8,8 +9,13 @@ import { closeStationSheet, selectSelectedStationId } from '../../../store/map'
 import { BottomSheet } from '../../../ui'
 import { StationOverview } from '../../../ui/stations'
 
+const MAX_HEIGHT_FRACTION = 0.5
+// On a phone in landscape the station is shown beside the sheet instead.
+const MIN_HEIGHT_LIMIT_PT = 280
+
 export function StationSheet({ onLayout }) {
   const dispatch = useDispatch()
+  const maxHeight = Math.max(useSafeAreaFrame().height * MAX_HEIGHT_FRACTION, MIN_HEIGHT_LIMIT_PT)
   // The sheet is drawn above every screen, so it must leave with this one.
   const isFocused = useIsFocused()
   const selectedId = useSelector(selectSelectedStationId)
@@ -24,7 +30,7 @@ export function StationSheet({ onLayout }) {
       onDismiss={() => dispatch(closeStationSheet())}
       onLayout={onLayout}
     >
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
         <StationOverview stationId={shownId} />
         <CoveredStations key={shownId} stationId={shownId} />
       </ScrollView>
