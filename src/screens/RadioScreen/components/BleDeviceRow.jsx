@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { connectTnc } from '../../../store/tnc'
-import { ListRow, Text, useFormatters } from '../../../ui'
+import { ListRow, useFormatters } from '../../../ui'
 
 const MIN_STRONG_RSSI_DBM = -65
 const MIN_FAIR_RSSI_DBM = -85
@@ -24,11 +24,7 @@ export function BleDeviceRow({ device: { id, name, rssi } }) {
       icon={icon}
       title={name ?? t('radio.scan.unnamedDevice')}
       description={t(`radio.scan.signals.${level}`, { rssi: formatNumber(rssi) })}
-      trailing={
-        <Text variant="button" color="primary" maxFontSizeMultiplier={1.2}>
-          {t('radio.link.connect')}
-        </Text>
-      }
+      accessibilityHint={t('radio.scan.connectHint')}
       onPress={() => dispatch(connectTnc({ kind: 'ble', bleDeviceId: id, name }))}
     />
   )

@@ -27,7 +27,7 @@ export function LinkCard({ icon, name, description }) {
           <Icon name={icon} color="onPrimaryContainer" />
         </View>
         <View style={styles.titles}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
           <Text variant="secondary" color="onSurfaceVariant">
