@@ -9,7 +9,7 @@ const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
 // A silent link is normal, so only a write reveals a TNC that lost power. On Android the library also discards read
 // errors, a connection reset included. The probe is two empty KISS frames, which a TNC ignores.
 const PROBE_INTERVAL_MS = 30 * SECOND_MS
-const PROBE_BYTES = Uint8Array.of(0xc0, 0xc0, 0xc0, 0xc0)
+export const PROBE_BYTES = Uint8Array.of(0xc0, 0xc0, 0xc0, 0xc0)
 
 // The library passes on the system's error message without a code.
 function getConnectErrorCode(message) {

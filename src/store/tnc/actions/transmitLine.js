@@ -4,8 +4,9 @@ import { getServerNow } from '../../connection'
 import { logPacket, reportWriteFailure, reportWriteSuccess, selectIsTncConnected, selectTncKind } from '../tncSlice'
 
 // After an interrupted write the TNC holds part of a frame, which the next FEND would make it transmit.
-// FESC FESC is an invalid escape, by convention the signal to discard the frame.
-const KISS_ABORT_SEQUENCE = [0xdb, 0xdb]
+// FESC FESC is an invalid escape, by convention the signal to discard the frame. It has its own closing FEND, because
+// Dire Wolf does not let one FEND both end a frame and start the next.
+const KISS_ABORT_SEQUENCE = [0xdb, 0xdb, 0xc0]
 
 /** Writes one TNC2 line to the TNC. Resolves once it is written, and rejects otherwise. */
 export const transmitLine =

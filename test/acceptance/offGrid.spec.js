@@ -1,0 +1,55 @@
+import { simulatorClient } from '../support/backend'
+import { GRANTED_PERMISSIONS, launchApp } from '../support/browser'
+import { connectToSimulatorTnc, waitForKissClient } from '../support/tnc/connectToSimulatorTnc'
+import { waitUntil } from '../support/waitUntil'
+
+const PROFILE = {
+  callsign: 'Q5OFF',
+  ssid: 7,
+  passcode: null,
+  licenseConfirmed: true,
+  transmitVia: 'rf',
+  beaconMode: 'manual',
+  symbolTable: '/',
+  symbolCode: '[',
+  comment: 'On the summit'
+}
+
+/** Starts the app cold with a saved TNC. It has never reached Firebase or signed in. */
+async function launchOffGrid() {
+  const app = await launchApp({
+    isConnected: false,
+    permissions: GRANTED_PERMISSIONS,
+    position: { lat: 47.5, lon: 11.25 },
+    profile: PROFILE
+  })
+  await connectToSimulatorTnc(app)
+  await app.restart()
+  await app.getByText('TCP TNC').waitFor()
+  await waitForKissClient()
+  return app
+}
+
+const waitForTransmission = () => waitUntil(async () => (await simulatorClient.getTransmissions('Q5OFF-7'))[0])
+
+describe('a cold start with a TNC and Firebase unreachable', () => {
+  it('shows a heard station on the map', async () => {
+    const app = await launchOffGrid()
+
+    await simulatorClient.injectRfLines(['Q5HUT>APRS:!4732.00N/01118.00E-Hut is open'])
+
+    await app.map.tapFeature({ id: 'Q5HUT' })
+    await expect(app.getByText('Hut is open')).toBeVisible()
+  })
+
+  it('transmits a beacon', async () => {
+    const app = await launchOffGrid()
+
+    await app.getByRole('button', { name: 'Beacon now' }).tap()
+
+    expect(await waitForTransmission()).toMatchObject({
+      via: 'rf',
+      line: 'Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1:=4730.00N/01115.00E[On the summit'
+    })
+  })
+})
