@@ -1,6 +1,7 @@
 export * from './BaseMap'
 export * from './ClusterLayer'
-export { buildCoordinates } from './geoJson'
+export * from './FloatingChip'
+export * from './geoJson'
 export * from './MapButton'
 export { DrawAreaContext } from './mapContexts'
 export * from './PathLayer'

@@ -3,7 +3,6 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { APPEARANCE_BY_CONNECTION } from './connectionAppearance'
-import { FloatingChip } from './FloatingChip'
 import { selectConnectionStatus } from '../../../store/connection'
 import {
   selectLockedStationId,
@@ -15,6 +14,7 @@ import {
 import { selectIsTncConnected } from '../../../store/tnc'
 import { useStyles } from '../../../styles'
 import { spellCallsign } from '../../../tools/spellCallsign'
+import { FloatingChip } from '../../../ui/map'
 
 // The search bar's chip shows a connected TNC, which would otherwise hide an internet failure.
 function selectHiddenInternetFailure(state) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { useStyles } from '../../../styles'
-import { Chip } from '../../../ui'
+import { useStyles } from '../../styles'
+import { Chip } from '../Chip'
 
 export function FloatingChip(chipProps) {
   const styles = useStyles(createStyles)
