@@ -2,6 +2,7 @@ const nodeJestConfig = require('./test/support/nodeJestConfig')
 
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@?react-native',
+  '@iternio',
   '@react-navigation',
   '@reduxjs',
   '@rnmapbox',
