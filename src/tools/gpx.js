@@ -5,13 +5,20 @@ export const GPX_MIME_TYPE = 'application/gpx+xml'
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1'
 const ENTITY_BY_CHARACTER = { '&': '&amp;', '<': '&lt;', '>': '&gt;' }
 // XML 1.0 cannot represent most control characters, lone surrogates, U+FFFE or U+FFFF, even as references.
-const NON_XML_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu
-const FILE_NAME_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}_()-]+/gu
+const NON_XML_CHARACTER_PATTERN = /^[\p{Cc}\p{Cs}\uFFFE\uFFFF]$/u
+const FILE_NAME_CHARACTER_PATTERN = /^[\p{L}\p{M}\p{N}_()-]$/u
 // File systems allow 255 bytes, and a code point takes up to four.
 const MAX_FILE_NAME_CODE_POINT_COUNT = 50
 
-function escapeText(text) {
-  return text.replace(NON_XML_CHARACTER_PATTERN, ' ').replace(/[&<>]/g, character => ENTITY_BY_CHARACTER[character])
+// Patterns are applied to single code points, because Babel's form of a Unicode pattern mismatches lone surrogates.
+const mapCodePoints = (text, mapCharacter) => Array.from(text, mapCharacter).join('')
+
+function escapeXmlCharacter(character) {
+  return NON_XML_CHARACTER_PATTERN.test(character) ? ' ' : (ENTITY_BY_CHARACTER[character] ?? character)
+}
+
+function sanitizeFileNameCharacter(character) {
+  return FILE_NAME_CHARACTER_PATTERN.test(character) ? character : ' '
 }
 
 function encodeTime(timestamp) {
@@ -29,7 +36,7 @@ const joinLines = lines => `${lines.join('\n')}\n`
 
 /** Encodes one track as GPX 1.1 in parts: `encodeHeader()`, `encodePoints(points)` repeatedly, then `encodeFooter()`. */
 export function createGpxEncoder({ name, startedAt }) {
-  const nameElement = `<name>${escapeText(name)}</name>`
+  const nameElement = `<name>${mapCodePoints(name, escapeXmlCharacter)}</name>`
   let segmentIndex = null
 
   function encodeHeader() {
@@ -63,8 +70,8 @@ export function createGpxEncoder({ name, startedAt }) {
 
 /** Returns a name such as "2027-01-08 Ridge loop.gpx". The date keeps it from being empty, hidden or reserved. */
 export function buildGpxFileName({ name, startedAt }) {
-  const codePoints = Array.from(name.replace(FILE_NAME_SEPARATOR_PATTERN, ' ').trim())
-  const safeName = codePoints.slice(0, MAX_FILE_NAME_CODE_POINT_COUNT).join('')
-  const baseName = `${moment(startedAt).format('YYYY-MM-DD')} ${safeName}`
+  const safeName = mapCodePoints(name, sanitizeFileNameCharacter).replace(/ +/g, ' ').trim()
+  const shortName = Array.from(safeName).slice(0, MAX_FILE_NAME_CODE_POINT_COUNT).join('')
+  const baseName = `${moment(startedAt).format('YYYY-MM-DD')} ${shortName}`
   return `${baseName.trim()}.gpx`
 }

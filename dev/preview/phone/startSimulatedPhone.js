@@ -1,5 +1,6 @@
 import { createBrowserStorage } from './createBrowserStorage'
 import { createPhoneState } from './createPhoneState'
+import { downloadSharedFiles } from './downloadSharedFiles'
 import { startGps } from './startGps'
 import { createFakeBilling } from '../../fakes/billing'
 import { createFakeServices } from '../../fakes/createFakeServices'
@@ -70,6 +71,7 @@ export async function startSimulatedPhone() {
   }
 
   recordPermissionRequests(services.permissions, phoneState)
+  downloadSharedFiles(services.files)
   startGps(services.location, phoneState)
   await phone.setConnected(isConnected)
   return { services, phone }

@@ -1,7 +1,6 @@
 // A track is stored as `track:<id>:summary` and the chunks `track:<id>:0`, `track:<id>:1`…
 
-export const CHUNK_POINT_COUNT = 200
-
+const CHUNK_POINT_COUNT = 200
 const KEY_PREFIX = 'track:'
 const SUMMARY_SUFFIX = 'summary'
 
@@ -29,12 +28,16 @@ function decodeRow([fixedAt, lat, lon, altitudeM, speedKmh, distanceM, segmentIn
   return { fixedAt, lat, lon, altitudeM, speedKmh, distanceM, segmentIndex }
 }
 
-export function writeChunk(storage, trackId, { index, rows }) {
-  return storage.writeRecord(getKey(trackId, index), rows)
-}
+export const isChunkFull = ({ rows }) => rows.length >= CHUNK_POINT_COUNT
 
 export function writeSummary(storage, track) {
   return storage.writeRecord(getKey(track.id, SUMMARY_SUFFIX), track)
+}
+
+/** Writes a recording's open chunk and its summary. Writes run in order, so the promise covers both. */
+export function writeRecording(storage, { track, openChunk }) {
+  if (openChunk.rows.length > 0) storage.writeRecord(getKey(track.id, openChunk.index), openChunk.rows)
+  return writeSummary(storage, track)
 }
 
 /** Resolves with null if the summary is absent, and with undefined if it is unreadable. */

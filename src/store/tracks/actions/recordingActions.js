@@ -12,7 +12,7 @@ import {
   updateTrack
 } from '../recording'
 import { selectDefaultTrackName } from '../selectDefaultTrackName'
-import { CHUNK_POINT_COUNT, writeChunk, writeSummary } from '../trackRecords'
+import { isChunkFull, writeRecording } from '../trackRecords'
 import {
   requestRecording,
   selectHasRecording,
@@ -24,19 +24,11 @@ import {
   setSavedTrack
 } from '../tracksSlice'
 
-const isChunkFull = ({ openChunk }) => openChunk.rows.length >= CHUNK_POINT_COUNT
-
-// Writes run in order, so the summary's promise covers the chunk too.
-function writeRecording(storage, { track, openChunk }) {
-  if (openChunk.rows.length > 0) writeChunk(storage, track.id, openChunk)
-  return writeSummary(storage, track)
-}
-
 export const saveRecording =
   recording =>
   (dispatch, _getState, { storage }) => {
     const whenWritten = writeRecording(storage, recording)
-    dispatch(setRecording(isChunkFull(recording) ? openNextChunk(recording) : recording))
+    dispatch(setRecording(isChunkFull(recording.openChunk) ? openNextChunk(recording) : recording))
     return whenWritten
   }
 
@@ -49,7 +41,7 @@ export const recordFix = fix => (dispatch, getState) => {
   const recording = applyFix(selectRecording(getState()), fix, now)
   // Setting the clock back would postpone the scheduled checkpoint.
   const isClockSetBack = now < recording.track.lastActiveAt
-  if (isChunkFull(recording) || isClockSetBack) dispatch(saveRecording(advanceDuration(recording, now)))
+  if (isChunkFull(recording.openChunk) || isClockSetBack) dispatch(saveRecording(advanceDuration(recording, now)))
   else dispatch(setRecording(recording))
 }
 
