@@ -8,7 +8,7 @@ function findExtremes(points) {
 }
 
 /** Keeps both ends and the extremes of each bucket, so that a short peak stays visible. */
-function downsamplePoints(points) {
+export function downsamplePoints(points) {
   if (points.length <= 2 * BUCKET_COUNT) return points
   const bucketSize = Math.ceil(points.length / BUCKET_COUNT)
   const keptPoints = new Set([points[0], points.at(-1)])
@@ -25,9 +25,4 @@ export function buildTimeSeries(samples, { sinceAt, getValue }) {
     .map(({ receivedAt, report }) => ({ receivedAt, value: getValue(report) }))
     .filter(point => point.value !== null)
   return downsamplePoints(points)
-}
-
-export function findNearestPoint(points, timestamp) {
-  const getOffsetMs = point => Math.abs(point.receivedAt - timestamp)
-  return points.reduce((nearest, point) => (getOffsetMs(point) < getOffsetMs(nearest) ? point : nearest))
 }

@@ -3,10 +3,10 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../styles'
 
-// The height of a TimeChart's time axis.
+// The height of a Chart's horizontal axis.
 const AXIS_HEIGHT = 20
 
-/** Reserves the space of a TimeChart with the same `plotHeight` while its data loads. */
+/** Reserves the space of a Chart with the same `plotHeight` while its data loads. */
 export function ChartPlaceholder({ plotHeight }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()

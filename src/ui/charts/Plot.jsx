@@ -5,25 +5,27 @@ import { AreaChart } from 'react-native-svg-charts'
 
 import { PlotOverlay } from './PlotOverlay'
 import { useStyles, useTheme } from '../../styles'
-import { findNearestPoint } from '../../tools/timeSeries'
 
 // Centres the outer grid lines on the axis labels, and keeps the marker inside.
 const CONTENT_INSET = { top: 8, bottom: 8, left: 4, right: 4 }
 const AREA_OPACITY = 0.12
 
-const getTime = ({ item }) => item.receivedAt
 const getValue = ({ item }) => item.value
 
-/** The area of a TimeChart. `onTouchedPointChange` receives the point nearest to a touch, and null when it ends. */
-export function Plot({ points, domain, height, markedPoint, onTouchedPointChange }) {
+function findNearestPoint(points, getOffset) {
+  return points.reduce((nearest, point) => (getOffset(point) < getOffset(nearest) ? point : nearest))
+}
+
+/** The area of a Chart. `onTouchedPointChange` receives the point nearest to a touch, and null when it ends. */
+export function Plot({ points, getX, domain, height, markedPoint, onTouchedPointChange }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const widthRef = useRef(1)
-  const { startAt, endAt, minValue, maxValue } = domain
+  const { minX, maxX, minValue, maxValue } = domain
 
   function handleTouch({ nativeEvent }) {
-    const touchedAt = startAt + ((endAt - startAt) * nativeEvent.locationX) / widthRef.current
-    onTouchedPointChange(findNearestPoint(points, touchedAt))
+    const touchedX = minX + ((maxX - minX) * nativeEvent.locationX) / widthRef.current
+    onTouchedPointChange(findNearestPoint(points, point => Math.abs(getX(point) - touchedX)))
   }
 
   function handleLayout({ nativeEvent }) {
@@ -43,10 +45,10 @@ export function Plot({ points, domain, height, markedPoint, onTouchedPointChange
       <AreaChart
         style={styles.chart}
         data={points}
-        xAccessor={getTime}
+        xAccessor={({ item }) => getX(item)}
         yAccessor={getValue}
-        xMin={startAt}
-        xMax={endAt}
+        xMin={minX}
+        xMax={maxX}
         yMin={minValue}
         yMax={maxValue}
         start={minValue}
@@ -54,7 +56,11 @@ export function Plot({ points, domain, height, markedPoint, onTouchedPointChange
         contentInset={CONTENT_INSET}
         svg={{ fill: colors.primary, fillOpacity: AREA_OPACITY }}
       >
-        <PlotOverlay gridValues={[minValue, (minValue + maxValue) / 2, maxValue]} markedPoint={markedPoint} />
+        <PlotOverlay
+          gridValues={[minValue, (minValue + maxValue) / 2, maxValue]}
+          markedX={getX(markedPoint)}
+          markedValue={markedPoint.value}
+        />
       </AreaChart>
     </View>
   )

@@ -1,81 +1,33 @@
-import { useState } from 'react'
+import { DAY_MS } from '@widepath/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { AxisLabel } from './AxisLabel'
-import { Plot } from './Plot'
-import { TimeAxis } from './TimeAxis'
-import { useStyles } from '../../styles'
+import { Chart } from './Chart'
 import { useFormatters } from '../hooks/useFormatters'
-import { Text } from '../Text'
 
-function getDomain(points, now) {
-  const values = points.map(point => point.value)
-  return {
-    startAt: points[0].receivedAt,
-    endAt: Math.max(now, points.at(-1).receivedAt),
-    minValue: Math.min(...values),
-    maxValue: Math.max(...values)
-  }
-}
+const getTime = point => point.receivedAt
 
-/**
- * Charts `points`, each `{ receivedAt, value }`, from the oldest one until `now`. A touch shows the nearest point.
- * `getMeasurement(value)` returns the strings `{ value, unit }`.
- */
-export function TimeChart({ name, points, now, plotHeight, getMeasurement }) {
-  const styles = useStyles(createStyles)
+/** A Chart of `points`, each `{ receivedAt, value }`, from the oldest one until `now`. */
+export function TimeChart({ points, now, getMeasurement, ...chartProps }) {
   const { t } = useTranslation()
   const { formatDay, formatTime } = useFormatters()
-  const [touchedPoint, setTouchedPoint] = useState(null)
-  const domain = getDomain(points, now)
-  const { minValue, maxValue } = domain
-  // A constant series lies on the bottom line.
-  const topValue = maxValue > minValue ? maxValue : minValue + 1
+  const startAt = getTime(points[0])
+  const endAt = Math.max(now, getTime(points.at(-1)))
+  const formatLabel = now - startAt > DAY_MS ? formatDay : formatTime
 
-  const formatValue = value => t('units.measurement', getMeasurement(value)).trim()
-  const formatPoint = ({ value, receivedAt }) =>
-    t('chart.point', { value: formatValue(value), day: formatDay(receivedAt, now), time: formatTime(receivedAt) })
-  const summary = t('chart.summary', { name, minimum: formatValue(minValue), maximum: formatValue(maxValue) })
+  function formatPoint({ value, receivedAt }) {
+    const measurement = t('units.measurement', getMeasurement(value)).trim()
+    return t('chart.point', { value: measurement, day: formatDay(receivedAt, now), time: formatTime(receivedAt) })
+  }
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <View style={[styles.valueAxis, { height: plotHeight }]}>
-        <AxisLabel>{getMeasurement(topValue).value}</AxisLabel>
-        <AxisLabel>{getMeasurement(minValue).value}</AxisLabel>
-      </View>
-      <View style={styles.plotColumn}>
-        <Plot
-          points={points}
-          domain={{ ...domain, maxValue: topValue }}
-          height={plotHeight}
-          markedPoint={touchedPoint ?? points.at(-1)}
-          onTouchedPointChange={setTouchedPoint}
-        />
-        <TimeAxis startAt={domain.startAt} endAt={domain.endAt} />
-        {touchedPoint && (
-          <View style={styles.tooltip}>
-            <Text variant="label" color="inverseOnSurface">
-              {formatPoint(touchedPoint)}
-            </Text>
-          </View>
-        )}
-      </View>
-    </View>
+    <Chart
+      points={points}
+      getX={getTime}
+      maxX={endAt}
+      axisLabels={[formatLabel(startAt, now), formatLabel((startAt + endAt) / 2, now), t('chart.now')]}
+      getMeasurement={getMeasurement}
+      formatPoint={formatPoint}
+      {...chartProps}
+    />
   )
 }
-
-const createStyles = ({ colors, space }) => ({
-  chart: { flexDirection: 'row', gap: space / 2 },
-  valueAxis: { justifyContent: 'space-between', minWidth: space * 4, maxWidth: '30%' },
-  plotColumn: { flex: 1 },
-  tooltip: {
-    position: 'absolute',
-    bottom: '100%',
-    alignSelf: 'center',
-    paddingHorizontal: space * 1.5,
-    paddingVertical: space * 0.75,
-    borderRadius: space,
-    backgroundColor: colors.inverseSurface
-  }
-})
