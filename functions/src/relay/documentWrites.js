@@ -1,36 +1,24 @@
-import { parseStationId } from '@widepath/aprs'
-import { DAY_MS, encodeDocumentId, getPacketStationId, PREMIUM_PLAN_LIMITS, serializeStation } from '@widepath/domain'
+import {
+  DAY_MS,
+  encodeDocumentId,
+  extractAck,
+  extractMessage,
+  getPacketStationId,
+  MESSAGE_RETENTION_MS,
+  PREMIUM_PLAN_LIMITS,
+  serializeStation
+} from '@widepath/domain'
 import { FieldValue } from 'firebase-admin/firestore'
 
 // A write is `{ path, fields }`. Null fields delete the document.
 
 const HISTORY_RETENTION_MS = PREMIUM_PLAN_LIMITS.historyDurationMs
-const MESSAGE_RETENTION_MS = 30 * DAY_MS
 const ACK_RETENTION_MS = DAY_MS
 const SEQUENCE_NUMBER_WIDTH = 9
 
 /** Firestore orders equal timestamps by id, so ids sort by arrival. The station prefix spreads the write load. */
 function buildEntryId(stationId, { receivedAt, sequenceNumber }) {
   return `${encodeDocumentId(stationId)}_${receivedAt}_${String(sequenceNumber).padStart(SEQUENCE_NUMBER_WIDTH, '0')}`
-}
-
-function getAddressFields({ senderId, message: { addresseeId } }) {
-  return { sender: senderId, addressee: addresseeId, addresseeCallsign: parseStationId(addresseeId).callsign }
-}
-
-/** Returns the ack, rej or reply-ack that `packet` carries, or null. */
-export function extractAck(packet) {
-  if (!packet.message) return null
-  const { ackNo, rejNo, replyAckNo } = packet.message
-  const msgNo = ackNo ?? rejNo ?? replyAckNo
-  return msgNo ? { ...getAddressFields(packet), msgNo, isRejection: rejNo !== null } : null
-}
-
-function extractMessage(packet) {
-  if (!packet.message) return null
-  const { text, msgNo, ackId, replyAckNo, ackNo, rejNo, isBulletin } = packet.message
-  if (isBulletin || ackNo !== null || rejNo !== null) return null
-  return { ...getAddressFields(packet), text, msgNo, ackId, replyAckNo }
 }
 
 /** The inbox cursor is `receivedAt`. Commits are serial, so a server timestamp never precedes one already read. */

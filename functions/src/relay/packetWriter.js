@@ -1,4 +1,6 @@
-import { buildInboxWrites, buildPacketWrite, buildStationWrite, extractAck } from './documentWrites.js'
+import { extractAck } from '@widepath/domain'
+
+import { buildInboxWrites, buildPacketWrite, buildStationWrite } from './documentWrites.js'
 import { isInvalidDataError } from './relayDatabase.js'
 
 const MAX_PACKETS_PER_BATCH = 240
