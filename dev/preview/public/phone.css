@@ -39,6 +39,11 @@ canvas {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* An inactive tab stays laid out behind the active one, where a map would cost CPU time for nothing. */
 [aria-hidden='true'] [data-map-container] {
   display: none;

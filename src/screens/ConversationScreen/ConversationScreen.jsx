@@ -1,3 +1,58 @@
-export function ConversationScreen() {
-  return null
+import { normalizeStationId } from '@widepath/aprs'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { Conversation } from './components/Conversation'
+import { showStationOnMap } from '../../store/map'
+import { selectAreMessagesLoaded } from '../../store/messages'
+import { acquireStation, releaseStation } from '../../store/stations'
+import { Screen, useVisibleEffect } from '../../ui'
+import { ConversationMenu, HistoryPlaceholder, isServiceId } from '../../ui/messages'
+import { useStation, useStationSummary } from '../../ui/stations'
+
+export function ConversationScreen({ navigation, route }) {
+  const peer = normalizeStationId(route.params.peer)
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const areMessagesLoaded = useSelector(selectAreMessagesLoaded)
+  const hasPosition = useStation(peer)?.lat != null
+  const stationSummary = useStationSummary(peer)
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+
+  useVisibleEffect(
+    useCallback(() => {
+      dispatch(acquireStation(peer))
+      return () => dispatch(releaseStation(peer))
+    }, [dispatch, peer])
+  )
+
+  function openMenu() {
+    Keyboard.dismiss()
+    setIsMenuOpen(true)
+  }
+
+  const mapAction = {
+    icon: 'map-marker-outline',
+    label: t('messages.actions.showOnMap'),
+    onPress: () => dispatch(showStationOnMap(peer))
+  }
+  const menuAction = { icon: 'dots-vertical', label: t('common.moreActions'), onPress: openMenu }
+
+  return (
+    <Screen
+      stationId={peer}
+      subtitle={isServiceId(peer) ? t(`messages.services.${peer}`) : stationSummary}
+      actions={hasPosition ? [mapAction, menuAction] : [menuAction]}
+    >
+      {areMessagesLoaded ? <Conversation key={peer} peer={peer} /> : <HistoryPlaceholder />}
+      <ConversationMenu
+        peer={peer}
+        isVisible={isMenuOpen}
+        onDismiss={() => setIsMenuOpen(false)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </Screen>
+  )
 }

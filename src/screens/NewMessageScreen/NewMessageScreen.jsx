@@ -1,3 +1,66 @@
-export function NewMessageScreen() {
-  return null
+import { valibotResolver } from '@hookform/resolvers/valibot'
+import { ADDRESSEE_SCHEMA } from '@widepath/domain'
+import { useCallback, useState } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'react-redux'
+import * as v from 'valibot'
+
+import { Suggestions } from './components/Suggestions'
+import { isKnownAddressee } from './isKnownAddressee'
+import { useStyles } from '../../styles'
+import { ConfirmDialog, Screen, ScrollContent, TextField } from '../../ui'
+
+const FORM_SCHEMA = v.object({ peer: ADDRESSEE_SCHEMA })
+
+export function NewMessageScreen({ navigation }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const store = useStore()
+  const [confirmation, setConfirmation] = useState({ peer: '', isVisible: false })
+  const { control, handleSubmit } = useForm({ resolver: valibotResolver(FORM_SCHEMA), defaultValues: { peer: '' } })
+  const { field, fieldState } = useController({ control, name: 'peer' })
+
+  const openConversation = useCallback(peer => navigation.replace('Conversation', { peer }), [navigation])
+  const submitForm = handleSubmit(({ peer }) => {
+    if (isKnownAddressee(store.getState(), peer)) openConversation(peer)
+    else setConfirmation({ peer, isVisible: true })
+  })
+
+  return (
+    <Screen title={t('messages.new')}>
+      <ScrollContent>
+        <TextField
+          label={t('messages.recipient.label')}
+          helperText={t('messages.recipient.hint')}
+          errorText={fieldState.error && t(`transmit.validation.${fieldState.error.message}`)}
+          value={field.value}
+          isMonospaced
+          autoFocus
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="ascii-capable"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={field.onChange}
+          onSubmitEditing={submitForm}
+          style={styles.field}
+        />
+        <Suggestions typedText={field.value} onSelect={openConversation} onSubmit={submitForm} />
+      </ScrollContent>
+      <ConfirmDialog
+        isVisible={confirmation.isVisible}
+        title={t('messages.recipient.unknownTitle', { peer: confirmation.peer })}
+        description={t('messages.recipient.unknownDescription')}
+        confirmLabel={t('messages.recipient.unknownConfirm')}
+        onConfirm={() => openConversation(confirmation.peer)}
+        onDismiss={() => setConfirmation({ ...confirmation, isVisible: false })}
+      />
+    </Screen>
+  )
 }
+
+const createStyles = ({ sizes }) => ({
+  field: { marginTop: sizes.margin, marginHorizontal: sizes.margin }
+})

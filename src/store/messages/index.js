@@ -5,7 +5,8 @@ import { messagesSlice } from './messagesSlice'
 
 export { deleteConversation, deleteMessage } from './actions/deletionActions'
 export { loadHistory } from './actions/loadHistory'
-export { retryMessage, sendMessage } from './actions/outgoingActions'
+export { retryMessage, sendDraft, sendMessage } from './actions/outgoingActions'
+export { isPending } from './messageRecords'
 export * from './messageSelectors'
 export {
   closeConversation,

@@ -1,3 +1,7 @@
-export function IncomingMessageBanner() {
-  return null
-}
+export * from './aprsServices'
+export * from './ConversationMenu'
+export * from './HistoryPlaceholder'
+export * from './IncomingMessageBanner'
+export * from './NotificationOffer'
+export * from './PeerAvatar'
+export * from './statusStyles'

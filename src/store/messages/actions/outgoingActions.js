@@ -5,7 +5,7 @@ import { showNotice } from '../../notices'
 import { enqueueMessage, selectOutboxStatus } from '../../outbox'
 import { selectOwnStationId } from '../../profile'
 import { buildOutgoingMessage, getDeliveryFields } from '../messageRecords'
-import { selectAreMessagesLoaded, selectMessageById, selectStoredMessages } from '../messageSelectors'
+import { selectAreMessagesLoaded, selectDraft, selectMessageById, selectStoredMessages } from '../messageSelectors'
 import { appendMessages, setDraft, updateMessage } from '../messagesSlice'
 
 const MAX_MESSAGE_NUMBER = 99_999
@@ -22,7 +22,7 @@ const refuseMessage = reason => dispatch => {
   return { isQueued: false, reason }
 }
 
-/** Queues `text` for the normalized station id `peer` and clears its draft. Returns `{ isQueued, reason }`. */
+/** Queues `text` for the normalized station id `peer`. Returns `{ isQueued, reason }`. */
 export const sendMessage =
   ({ peer, text }) =>
   (dispatch, getState, { flushStorage }) => {
@@ -35,10 +35,17 @@ export const sendMessage =
 
     const fields = { ...content, peer, ownStationId: selectOwnStationId(state), createdAt: getServerNow(state) }
     dispatch(appendMessages([buildOutgoingMessage(fields, selectOutboxStatus(getState(), content.id))]))
-    dispatch(setDraft({ peer, text: '' }))
     flushStorage()
     return result
   }
+
+/** The draft is read from the store, so a second tap before the next render finds nothing to send. */
+export const sendDraft = peer => (dispatch, getState) => {
+  const text = selectDraft(getState(), peer)
+  if (text === '') return
+  const { isQueued } = dispatch(sendMessage({ peer, text }))
+  if (isQueued) dispatch(setDraft({ peer, text: '' }))
+}
 
 /** Queues a message again under its number, so that a peer whose ack was lost does not show it twice. */
 export const retryMessage =

@@ -1,0 +1,78 @@
+import { ADDRESSEE_SCHEMA, getValidationError, MESSAGE_TEXT_SCHEMA } from '@widepath/domain'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { MessageField } from './MessageField'
+import { TransmitBanner } from './TransmitBanner'
+import { selectDraft, sendDraft, setDraft } from '../../../store/messages'
+import { selectTransmitAvailability } from '../../../store/outbox'
+import { selectOwnStationId } from '../../../store/profile'
+import { useStyles } from '../../../styles'
+import { Banner, IconButton, Text } from '../../../ui'
+
+function selectPeerErrorKey(state, peer) {
+  if (peer === selectOwnStationId(state)) return 'messages.composer.ownStation'
+  return getValidationError(ADDRESSEE_SCHEMA, peer) && 'messages.composer.notAddressable'
+}
+
+export function Composer({ peer }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const draft = useSelector(state => selectDraft(state, peer))
+  const peerErrorKey = useSelector(state => selectPeerErrorKey(state, peer))
+  const { reason } = useSelector(selectTransmitAvailability)
+
+  const textError = getValidationError(MESSAGE_TEXT_SCHEMA, draft)
+  const textErrorKey = textError && `transmit.validation.${textError}`
+  const hasInvalidText = textError !== null && textError !== 'messageRequired'
+  const blockKey = peerErrorKey ?? (reason ? `transmit.reasons.${reason}` : textErrorKey)
+  const canSend = blockKey === null
+
+  function handleSend() {
+    if (canSend) dispatch(sendDraft(peer))
+  }
+
+  return (
+    <View style={styles.composer}>
+      {peerErrorKey ? <Banner icon="broadcast-off" tone="warning" message={t(peerErrorKey)} /> : <TransmitBanner />}
+      {hasInvalidText && (
+        <Text aria-live="polite" variant="secondary" color="error" style={styles.errorText}>
+          {t(textErrorKey)}
+        </Text>
+      )}
+      <View style={styles.inputRow}>
+        <MessageField
+          text={draft}
+          hasError={hasInvalidText}
+          onChangeText={text => dispatch(setDraft({ peer, text }))}
+          onSubmitEditing={handleSend}
+        />
+        <IconButton
+          icon="send"
+          color="onPrimary"
+          label={t('messages.send')}
+          accessibilityHint={canSend ? undefined : t(blockKey)}
+          isDisabled={!canSend}
+          onPress={handleSend}
+          style={canSend ? styles.sendButton : styles.disabledSendButton}
+        />
+      </View>
+    </View>
+  )
+}
+
+const createStyles = ({ colors, space }) => ({
+  composer: {
+    gap: space,
+    paddingHorizontal: space * 1.5,
+    paddingVertical: space * 1.25,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant
+  },
+  errorText: { paddingHorizontal: space * 2 },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: space },
+  sendButton: { backgroundColor: colors.primary },
+  disabledSendButton: { backgroundColor: colors.surfaceDisabled }
+})

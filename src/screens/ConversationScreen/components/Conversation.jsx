@@ -1,0 +1,41 @@
+import { useCallback } from 'react'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { CallsignPrompt } from './CallsignPrompt'
+import { Composer } from './Composer'
+import { EmptyConversation } from './EmptyConversation'
+import { MessageList } from './MessageList'
+import { closeConversation, openConversation, selectConversationMessages } from '../../../store/messages'
+import { selectCallsign } from '../../../store/profile'
+import { useStyles } from '../../../styles'
+import { useVisibleEffect } from '../../../ui'
+import { NotificationOffer } from '../../../ui/messages'
+
+export function Conversation({ peer }) {
+  const styles = useStyles(createStyles)
+  const dispatch = useDispatch()
+  const callsign = useSelector(selectCallsign)
+  const messages = useSelector(state => selectConversationMessages(state, peer))
+  const hasMessages = messages.length > 0
+
+  useVisibleEffect(
+    useCallback(() => {
+      dispatch(openConversation(peer))
+      return () => dispatch(closeConversation(peer))
+    }, [dispatch, peer])
+  )
+
+  if (!callsign && !hasMessages) return <CallsignPrompt peer={peer} />
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
+      {hasMessages && <NotificationOffer />}
+      {hasMessages ? <MessageList messages={messages} /> : <EmptyConversation peer={peer} />}
+      <Composer peer={peer} />
+    </KeyboardAvoidingView>
+  )
+}
+
+const createStyles = () => ({
+  conversation: { flex: 1 }
+})

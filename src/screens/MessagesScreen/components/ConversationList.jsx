@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { ConversationRow } from './ConversationRow'
+import { EmptyInbox } from './EmptyInbox'
+import { selectConversations } from '../../../store/messages'
+import { ConversationMenu, NotificationOffer } from '../../../ui/messages'
+
+// The default keeps the first visible row in place, which would hide a conversation that moves above it.
+const NO_SCROLL_ANCHORING = { disabled: true }
+
+const getConversationKey = conversation => conversation.peer
+
+export function ConversationList({ newMessageAction }) {
+  const conversations = useSelector(selectConversations)
+  // The menu keeps its conversation while it slides out.
+  const [menu, setMenu] = useState(null)
+
+  const openMenu = useCallback(conversation => setMenu({ ...conversation, isVisible: true }), [])
+  const renderRow = useCallback(({ item }) => <ConversationRow {...item} onOpenMenu={openMenu} />, [openMenu])
+
+  return (
+    <>
+      {conversations.length === 0 ? (
+        <EmptyInbox newMessageAction={newMessageAction} />
+      ) : (
+        <FlashList
+          data={conversations}
+          keyExtractor={getConversationKey}
+          renderItem={renderRow}
+          ListHeaderComponent={NotificationOffer}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        />
+      )}
+      {menu && <ConversationMenu {...menu} onDismiss={() => setMenu({ ...menu, isVisible: false })} />}
+    </>
+  )
+}
