@@ -1,5 +1,5 @@
 import { normalizeStationId } from '@widepath/aprs'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -7,26 +7,18 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Conversation } from './components/Conversation'
 import { showStationOnMap } from '../../store/map'
 import { selectAreMessagesLoaded } from '../../store/messages'
-import { acquireStation, releaseStation } from '../../store/stations'
-import { Screen, useVisibleEffect } from '../../ui'
-import { ConversationMenu, HistoryPlaceholder, isServiceId } from '../../ui/messages'
-import { useStation, useStationSummary } from '../../ui/stations'
+import { Screen } from '../../ui'
+import { ConversationMenu, HistoryPlaceholder, isServiceId, usePeerStation } from '../../ui/messages'
+import { useStationSummary } from '../../ui/stations'
 
 export function ConversationScreen({ navigation, route }) {
   const peer = normalizeStationId(route.params.peer)
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const areMessagesLoaded = useSelector(selectAreMessagesLoaded)
-  const hasPosition = useStation(peer)?.lat != null
+  const hasPosition = usePeerStation(peer)?.lat != null
   const stationSummary = useStationSummary(peer)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-
-  useVisibleEffect(
-    useCallback(() => {
-      dispatch(acquireStation(peer))
-      return () => dispatch(releaseStation(peer))
-    }, [dispatch, peer])
-  )
 
   function openMenu() {
     Keyboard.dismiss()

@@ -9,9 +9,11 @@ import { useNearbyStationIds } from '../ListsScreen/useNearbyStationIds'
 
 const MAX_RECENT_COUNT = 3
 const MAX_NEARBY_COUNT = 4
+// Digipeater, gateway, repeater and weather station.
+const UNATTENDED_SYMBOL_CODES = ['#', '&', 'r', '_']
 
-// Nobody reads a message to an object or a weather station.
-const canHaveOperator = station => station !== null && !station.ownerCallsign && !station.weather
+const canHaveOperator = station =>
+  station !== null && !station.ownerCallsign && !UNATTENDED_SYMBOL_CODES.includes(station.symbolCode)
 
 /** Returns the `recentIds`, `nearbyIds` and `serviceIds` that contain the normalized `query`, each id once. */
 export function useSuggestions(query) {

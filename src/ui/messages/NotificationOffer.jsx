@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { closeNotificationOffer, selectNeedsNotificationOffer } from '../../store/messages'
 import { useStyles } from '../../styles'
-import { Banner } from '../Banner'
+import { Button } from '../Button'
 import { usePermission } from '../hooks/usePermission'
-import { IconButton } from '../IconButton'
+import { Icon } from '../Icon'
+import { Text } from '../Text'
 
 /** Explains the notification permission before the system asks for it. Either answer closes it permanently. */
 export function NotificationOffer() {
@@ -14,8 +16,9 @@ export function NotificationOffer() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isNeeded = useSelector(selectNeedsNotificationOffer)
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible)
   const { action } = usePermission('notifications')
-  if (!isNeeded) return null
+  if (!isNeeded || isKeyboardVisible) return null
 
   function handleAccept() {
     dispatch(closeNotificationOffer())
@@ -24,25 +27,23 @@ export function NotificationOffer() {
 
   return (
     <View style={styles.offer}>
-      <Banner
-        icon="bell-outline"
-        tone="neutral"
-        message={t('messages.alerts.offer')}
-        actionLabel={action.label}
-        onPress={handleAccept}
-        style={styles.banner}
-      />
-      <IconButton icon="close" label={t('common.notNow')} onPress={() => dispatch(closeNotificationOffer())} />
+      <View style={styles.reason}>
+        <Icon name="bell-outline" color="primary" />
+        <Text variant="secondary" style={styles.text}>
+          {t('messages.alerts.offer')}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button variant="text" label={t('common.notNow')} onPress={() => dispatch(closeNotificationOffer())} />
+        <Button variant="text" label={action.label} onPress={handleAccept} />
+      </View>
     </View>
   )
 }
 
-const createStyles = ({ colors, space }) => ({
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space / 2,
-    backgroundColor: colors.surfaceVariant
-  },
-  banner: { flex: 1, paddingRight: 0, borderRadius: 0 }
+const createStyles = ({ colors, space, sizes }) => ({
+  offer: { paddingTop: space * 1.5, backgroundColor: colors.surfaceVariant },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: space * 1.5, paddingHorizontal: sizes.margin },
+  text: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' }
 })

@@ -1,15 +1,15 @@
 import { View } from 'react-native'
 
 import { ICON_BY_SERVICE_ID } from './aprsServices'
+import { usePeerStation } from './usePeerStation'
 import { useStyles } from '../../styles'
 import { Icon } from '../Icon'
-import { useStation } from '../stations'
 import { StationSymbol } from '../symbols'
 
 /** The icon of a service, the symbol of a station whose position is known, or a generic radio. */
 export function PeerAvatar({ peer }) {
   const styles = useStyles(createStyles)
-  const station = useStation(peer)
+  const station = usePeerStation(peer)
   const serviceIcon = ICON_BY_SERVICE_ID.get(peer)
   return (
     <View style={styles.avatar}>

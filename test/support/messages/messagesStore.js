@@ -43,3 +43,8 @@ const getPayload = line => line.slice(line.indexOf(':') + 1)
 
 export const getInternetPayloads = services => services.outbox.getSubmittedLines().map(getPayload)
 export const getRfPayloads = services => services.tnc.transmittedLines.map(getPayload)
+
+/** Updates the latest outbox document as the server would. */
+export function updateLastDelivery({ outbox }, changes) {
+  outbox.updateDelivery(outbox.getSubmittedItems().at(-1).id, changes)
+}

@@ -4,10 +4,14 @@ import { isPending } from '../messageRecords'
 import { selectConversationMessages, selectMessageById } from '../messageSelectors'
 import { markConversationDeleted, updateMessage } from '../messagesSlice'
 
-const cancelDelivery = id => dispatch => {
-  dispatch(cancelOutboxItem(id))
-  dispatch(updateMessage({ id, status: 'failed', failureReason: 'cancelled' }))
-}
+const cancelDelivery =
+  id =>
+  (dispatch, _getState, { flushStorage }) => {
+    dispatch(cancelOutboxItem(id))
+    // Writes are ordered, so a killed app cannot store the deletion and still transmit the message.
+    flushStorage()
+    dispatch(updateMessage({ id, status: 'failed', failureReason: 'cancelled' }))
+  }
 
 /** Deletes a message and stops its retries. Undo restores it without transmitting. */
 export const deleteMessage = id => (dispatch, getState) => {
