@@ -14,6 +14,8 @@ const MAX_PREFERRED_FIX_AGE_MS = 15 * SECOND_MS
 const MAX_FIX_AGE_MS = 45 * SECOND_MS
 
 const getAccuracyM = fix => fix.accuracyM ?? UNKNOWN_ACCURACY_M
+// After the phone's clock is set back, an old fix has a time in the future.
+const getAgeMs = (fix, now) => Math.abs(now - fix.fixedAt)
 
 /** Returns how many digits must be blanked so that the position claims no more precision than `fix` has. */
 function getMinAmbiguityDigitCount(fix) {
@@ -25,14 +27,14 @@ function getMinAmbiguityDigitCount(fix) {
 
 /** A receiver without a solution reports the position 0,0. */
 export function isTransmittableFix(fix, now) {
-  return fix !== null && (fix.lat !== 0 || fix.lon !== 0) && now - fix.fixedAt <= MAX_FIX_AGE_MS
+  return fix !== null && (fix.lat !== 0 || fix.lon !== 0) && getAgeMs(fix, now) <= MAX_FIX_AGE_MS
 }
 
 /** Whether `fix` is so recent and accurate that waiting for another would not improve the beacon. */
 export function isPreferredFix(fix, now, ambiguityDigitCount) {
   return (
     isTransmittableFix(fix, now) &&
-    now - fix.fixedAt <= MAX_PREFERRED_FIX_AGE_MS &&
+    getAgeMs(fix, now) <= MAX_PREFERRED_FIX_AGE_MS &&
     getMinAmbiguityDigitCount(fix) <= ambiguityDigitCount
   )
 }

@@ -41,7 +41,7 @@ export function PrivacyZoneScreen({ route }) {
   return (
     <Screen title={t('privacyZone.title')} isFullWidth>
       <View style={isLandscape ? styles.row : styles.column}>
-        <ZoneMap zone={zone} radiusM={radiusM} onCenterChange={setChosenCenter} />
+        <ZoneMap zone={zone} onCenterChange={setChosenCenter} />
         <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
           <ZonePanel
             radiusM={radiusM}

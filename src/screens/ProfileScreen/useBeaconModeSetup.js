@@ -17,6 +17,7 @@ export function useBeaconModeSetup() {
   const isAutoBeaconOn = useSelector(selectIsAutoBeaconOn)
   const needsZoneOffer = useSelector(selectNeedsPrivacyZoneOffer)
   const hasBackgroundLocation = usePermission('backgroundLocation').isGranted
+  const canRequestNotifications = usePermission('notifications').status === 'requestable'
   const [step, setStep] = useState(null)
   const [pendingBeaconMode, setPendingBeaconMode] = useState(null)
 
@@ -39,7 +40,9 @@ export function useBeaconModeSetup() {
 
   async function requestBackgroundLocation() {
     setStep(null)
-    await dispatch(requestPermission('backgroundLocation'))
+    const isGranted = await dispatch(requestPermission('backgroundLocation'))
+    // Android shows that the app is beaconing only if it may post notifications.
+    if (isGranted && canRequestNotifications) await dispatch(requestPermission('notifications'))
     offerZoneOrStoreMode(pendingBeaconMode)
   }
 

@@ -4,10 +4,16 @@ import { scheduleDeadline } from '../effects'
 import { receiveFix } from '../location'
 import { reportOutboxStatus } from '../outbox'
 import { selectOwnStationId, selectProfile, updateProfile } from '../profile'
-import { checkDeadlines } from '../runtime'
+import { checkDeadlines, startEffects } from '../runtime'
 import { sendAutoBeacon } from './actions/beaconActions'
-import { applyOutboxReport, cancelLastBeacon, correctForClockChange } from './actions/deliveryActions'
+import {
+  applyOutboxReport,
+  cancelLastBeacon,
+  correctForClockChange,
+  failOrphanedBeacon
+} from './actions/deliveryActions'
 import { acceptPreferredFix, cancelFixRequest, expireFixRequest } from './actions/fixActions'
+import { registerBackgroundStopListener } from './backgroundStopListener'
 import { selectAutoBeaconDueAt } from './beaconSelectors'
 import { clearBeaconHistory, selectFixTimeoutAt, selectIsWaitingForFix, setPeriod } from './beaconSlice'
 import { registerDeviceListeners } from './deviceListeners'
@@ -31,7 +37,9 @@ function handleProfileUpdate(_action, { dispatch, getState, getOriginalState }) 
 
 export function registerBeaconListeners(startListening) {
   registerDeviceListeners(startListening)
+  registerBackgroundStopListener(startListening)
 
+  startListening({ actionCreator: startEffects, effect: (_action, { dispatch }) => dispatch(failOrphanedBeacon()) })
   startListening({ actionCreator: updateProfile, effect: handleProfileUpdate })
   startListening({ actionCreator: receiveFix, effect: (_action, { dispatch }) => dispatch(acceptPreferredFix()) })
   startListening({

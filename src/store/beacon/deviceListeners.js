@@ -2,7 +2,6 @@ import { INITIAL_MOTION, updateMotion } from '../../tools/smartBeaconing'
 import { acquireBackgroundService, releaseBackgroundService } from '../background'
 import { subscribeWhile } from '../effects'
 import { acquireLocation, receiveFix, releaseLocation } from '../location'
-import { showNotice } from '../notices'
 import { selectBeaconMode, selectProfile } from '../profile'
 import { selectHasBackgroundLocation, selectIsAutoBeaconAllowed, selectIsAutoBeaconRunning } from './beaconSelectors'
 import { selectIsWaitingForFix, selectMotion, setMotion } from './beaconSlice'
@@ -37,16 +36,6 @@ function trackMotion({ payload: fix }, { dispatch, getState, extra: { timing } }
   dispatch(setMotion(updateMotion(selectMotion(getState()), fix, options)))
 }
 
-function hasStoppedInBackground(_action, state, previousState) {
-  return (
-    selectIsAutoBeaconAllowed(state) && selectIsAutoBeaconRunning(previousState) && !selectIsAutoBeaconRunning(state)
-  )
-}
-
-function reportBackgroundStop(_action, { dispatch }) {
-  dispatch(showNotice({ messageKey: 'beacon.backgroundIssues.noPermission' }))
-}
-
 export function registerDeviceListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectIsSmartBeaconRunning, subscribe: startMotionTracking })
   subscribeWhile(startListening, { selectIsActive: selectNeedsBackgroundService, subscribe: holdBackgroundExecution })
@@ -56,5 +45,4 @@ export function registerDeviceListeners(startListening) {
   })
 
   startListening({ actionCreator: receiveFix, effect: trackMotion })
-  startListening({ predicate: hasStoppedInBackground, effect: reportBackgroundStop })
 }

@@ -37,7 +37,7 @@ function selectActivity(state) {
 }
 
 function selectFailureReason(state) {
-  if (selectHasFixTimedOut(state) && !selectIsWaitingForFix(state)) return 'noFix'
+  if (selectHasFixTimedOut(state)) return 'noFix'
   return selectLastBeacon(state)?.failureReason ?? null
 }
 

@@ -48,6 +48,6 @@ export function AppearanceFields() {
   )
 }
 
-const createStyles = ({ sizes }) => ({
-  field: { marginHorizontal: sizes.margin }
+const createStyles = ({ space, sizes }) => ({
+  field: { marginHorizontal: sizes.margin, marginTop: space }
 })

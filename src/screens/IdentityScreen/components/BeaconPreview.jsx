@@ -37,7 +37,8 @@ export function BeaconPreview() {
   const { callsign, ssid, symbolTable, symbolCode, comment } = fields
   const content = buildBeaconContent(fix ?? EXAMPLE_FIX, { ...profile, ...fields })
   const path = profile.transmitVia === 'rf' ? rfPath : INTERNET_PATH
-  const packetLine = encodeOutboxItem({ kind: 'beacon', callsign, ssid, content }, path)
+  // Without a break after the header, the line would wrap at the hyphen of the callsign.
+  const packetText = encodeOutboxItem({ kind: 'beacon', callsign, ssid, content }, path).replace(':', ':\n')
   return (
     <Card>
       <View style={styles.station}>
@@ -47,9 +48,7 @@ export function BeaconPreview() {
           {comment !== '' && <Text variant="secondary">{comment}</Text>}
         </View>
       </View>
-      <Text variant="packet" selectable>
-        {packetLine}
-      </Text>
+      <Text variant="packet">{packetText}</Text>
       <Text variant="caption" color="onSurfaceVariant">
         {fix ? t('identity.previewCurrent') : t('identity.previewExample')}
       </Text>

@@ -37,5 +37,5 @@ export function PasscodeField() {
 }
 
 const createStyles = ({ space, sizes }) => ({
-  field: { marginHorizontal: sizes.margin, marginBottom: space }
+  field: { marginHorizontal: sizes.margin, marginVertical: space }
 })

@@ -10,7 +10,7 @@ export function ZoneLayer({ zone }) {
   const fillStyle = { fillColor: colors.primary, fillOpacity: 0.18 }
   const lineStyle = { lineColor: colors.primary, lineWidth: 2.5 }
   return (
-    <ShapeSource id="privacyZone" shape={polygon}>
+    <ShapeSource id="privacyZone" shape={polygon} tolerance={0}>
       <FillLayer id="privacyZone-area" style={fillStyle} />
       <LineLayer id="privacyZone-outline" style={lineStyle} />
     </ShapeSource>

@@ -12,13 +12,13 @@ import { Chip } from '../../../ui'
 import { BaseMap, MapButton, UserPositionLayer } from '../../../ui/map'
 
 /** `zone` is null until it has a centre. */
-export function ZoneMap({ zone, radiusM, onCenterChange }) {
+export function ZoneMap({ zone, onCenterChange }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const userPosition = useSelector(selectUserPosition)
   const [recenterCount, setRecenterCount] = useState(0)
-  // A tap moves the circle but not the camera. Each of these changes frames the zone again.
-  const cameraKey = [userPosition !== null, radiusM, recenterCount].join()
+  // A tap moves the circle but not the camera. A new key frames the zone again.
+  const cameraKey = `${zone?.radiusM}:${recenterCount}`
 
   function handleMapPress({ geometry }) {
     const [lon, lat] = geometry.coordinates

@@ -8,7 +8,7 @@ import {
 } from '../../profile'
 import { selectAutoBeaconDueAt, selectBlockReason, selectIsAutoBeaconOn } from '../beaconSelectors'
 import { selectGapEndAt, selectHasFixTimedOut, selectIsBeaconQueued } from '../beaconSlice'
-import { queueBeacon, startPeriod } from './deliveryActions'
+import { correctForClockChange, queueBeacon, startPeriod } from './deliveryActions'
 import { waitForFix } from './fixActions'
 
 const buildRefusal = reason => ({ isQueued: false, reason })
@@ -28,6 +28,7 @@ function getManualRefusalReason(state) {
 export const sendManualBeacon =
   ({ isPrivacyZoneConfirmed = false } = {}) =>
   async (dispatch, getState) => {
+    dispatch(correctForClockChange())
     const initialReason = getManualRefusalReason(getState())
     if (initialReason) return buildRefusal(initialReason)
 
@@ -42,12 +43,18 @@ export const sendManualBeacon =
     return dispatch(queueBeacon(fix))
   }
 
-export const sendAutoBeacon = () => async (dispatch, getState) => {
-  const fix = await dispatch(waitForFix())
+function isAutoBeaconDue(state) {
+  const dueAt = selectAutoBeaconDueAt(state)
+  return dueAt !== null && dueAt <= Date.now()
+}
 
-  const dueAt = selectAutoBeaconDueAt(getState())
-  const isStillDue = dueAt !== null && dueAt <= Date.now()
-  if (!fix || !isStillDue) return
+/** Waits for a fix for as long as the beacon is due. */
+export const sendAutoBeacon = () => async (dispatch, getState) => {
+  let fix = null
+  while (fix === null) {
+    fix = await dispatch(waitForFix())
+    if (!isAutoBeaconDue(getState())) return
+  }
 
   // A beacon in the zone is skipped, not postponed: beacons sent on leaving would outline the zone.
   const isSkipped = isInPrivacyZone(fix, selectPrivacyZone(getState()))

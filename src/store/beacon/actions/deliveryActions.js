@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit'
 import { QUEUE_LIFETIME_MS } from '@widepath/domain'
 
 import { buildBeaconContent } from '../../../tools/beaconPosition'
-import { cancelOutboxItem, enqueueBeacon } from '../../outbox'
+import { cancelOutboxItem, enqueueBeacon, selectOutboxStatus } from '../../outbox'
 import { selectProfile } from '../../profile'
 import {
   clampBeaconTimes,
@@ -59,6 +59,12 @@ export const cancelLastBeacon = () => (dispatch, getState) => {
   if (!lastBeacon) return
   dispatch(cancelOutboxItem(lastBeacon.id))
   dispatch(failLastBeacon('transmitDisabled'))
+}
+
+/** The queue is persisted under another key, so a killed app can have stored the beacon without its queue item. */
+export const failOrphanedBeacon = () => (dispatch, getState) => {
+  const lastBeacon = selectLastBeacon(getState())
+  if (lastBeacon && !selectOutboxStatus(getState(), lastBeacon.id)) dispatch(failLastBeacon('statusUnknown'))
 }
 
 /** After the phone's clock is set back, the stored times would suppress beacons until it reaches them again. */
