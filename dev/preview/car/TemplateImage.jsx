@@ -1,0 +1,3 @@
+export function TemplateImage({ image }) {
+  return <img alt="" src={image.image.uri} />
+}
