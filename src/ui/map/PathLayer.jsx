@@ -7,6 +7,8 @@ import { useServices } from '../ServicesContext'
 
 const LINE_FILTER = ['has', 'isLine']
 const VERTEX_FILTER = ['has', 'isVertices']
+// In line widths. The round caps turn each short dash into a dot.
+const DOT_DASH_PATTERN = [0.1, 2]
 
 function buildPathShape(segments, hasVertices) {
   const drawnSegments = segments.filter(positions => positions.length >= 2)
@@ -18,10 +20,18 @@ function buildPathShape(segments, hasVertices) {
 }
 
 /** Draws memoized `segments`, each an array of positions, inside a BaseMap. `color` is a key of the theme's colours. */
-export const PathLayer = memo(function PathLayer({ id, segments, color = 'primary', width = 4, hasVertices = false }) {
+export const PathLayer = memo(function PathLayer({
+  id,
+  segments,
+  color = 'primary',
+  width = 4,
+  isDotted = false,
+  hasVertices = false
+}) {
   const { ShapeSource, LineLayer, CircleLayer } = useServices().map.components
   const { colors } = useTheme()
   const lineStyle = { lineColor: colors[color], lineWidth: width, lineCap: 'round', lineJoin: 'round' }
+  if (isDotted) lineStyle.lineDasharray = DOT_DASH_PATTERN
   const vertexStyle = {
     circleRadius: ['interpolate', ['linear'], ['zoom'], 8, 0, 10, 2.5],
     circleColor: colors.background,
