@@ -1,16 +1,19 @@
-import { View } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import { useStyles } from '../../../styles'
 import { Text, Touchable } from '../../../ui'
-
-// Extends the 40-point tab to a 48-point touch target.
-const HIT_SLOP = { top: 4, bottom: 4 }
 
 /** Selects what a card's charts show. Each of `options` is `{ value, label }`. */
 export function ChartTabs({ options, value, onChange }) {
   const styles = useStyles(createStyles)
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={styles.tabs}
+    >
       {options.map(option => {
         const isSelected = option.value === value
         return (
@@ -18,7 +21,6 @@ export function ChartTabs({ options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            hitSlop={HIT_SLOP}
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => onChange(option.value)}
           >
@@ -28,19 +30,19 @@ export function ChartTabs({ options, value, onChange }) {
           </Touchable>
         )
       })}
-    </View>
+    </ScrollView>
   )
 }
 
 const createStyles = ({ colors, space, sizes }) => ({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    minHeight: space * 5,
-    paddingHorizontal: space / 2,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: space * 0.75,
     paddingBottom: 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant
