@@ -1,8 +1,7 @@
 // Bounds are `{ west, south, east, north }` in degrees. `west` exceeds `east` across the antimeridian.
-import { wrapDegrees } from './geodesy'
+import { RADIANS_PER_DEGREE, wrapDegrees } from './geodesy'
 
 const KM_PER_DEGREE = 111.195
-const RADIANS_PER_DEGREE = Math.PI / 180
 
 function getEastwardOffsetDeg(west, lon) {
   return lon >= west ? lon - west : lon - west + 360

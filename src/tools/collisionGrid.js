@@ -1,8 +1,11 @@
+import { projectLatitude } from '@widepath/domain'
+
+import { RADIANS_PER_DEGREE } from './geodesy'
+
 export const SYMBOL_SIZE_PT = 32
 
 const WORLD_SIZE_AT_ZOOM_0_PT = 512
 const EQUATOR_LENGTH_KM = 40_075
-const MAX_MERCATOR_LAT = 85.05
 
 // Keys repeat after this many cells, which keeps them small integers at every zoom.
 const GRID_PERIOD = 4096
@@ -11,17 +14,16 @@ const NEIGHBOR_KEY_OFFSETS = [0, -GRID_PERIOD, GRID_PERIOD].flatMap(offset => [o
 
 /** Returns the distance on the ground that the width of a symbol covers at `lat` and `zoom`. */
 export function getSymbolSizeKm(lat, zoom) {
-  const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos((lat * Math.PI) / 180)
+  const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos(lat * RADIANS_PER_DEGREE)
   return (parallelLengthKm * SYMBOL_SIZE_PT) / (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom)
 }
 
 /** Returns a position's Web Mercator `{ x, y }` on a map at `zoom`, in symbol widths. */
 export function projectPosition({ lat, lon }, zoom) {
   const worldSize = (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom) / SYMBOL_SIZE_PT
-  const latRad = (Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT)) * Math.PI) / 180
   return {
     x: (lon / 360 + 0.5) * worldSize,
-    y: (0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)) * worldSize
+    y: projectLatitude(lat) * worldSize
   }
 }
 

@@ -8,7 +8,7 @@ const MAX_VIEWPORT_SPAN_TILES = 1.5
 const MAX_MERCATOR_LAT = 85.05
 
 /** Returns the Web Mercator ordinate of `lat`, between 0 (north) and 1 (south), both exclusive. */
-function projectLatitude(lat) {
+export function projectLatitude(lat) {
   const latRad = (Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT)) * Math.PI) / 180
   return 0.5 - Math.log(Math.tan(Math.PI / 4 + latRad / 2)) / (2 * Math.PI)
 }
