@@ -1,3 +1,4 @@
+export * from './callsignInputProps'
 export * from './FormField'
 export * from './FormFooter'
 export * from './RemoveButton'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../../styles'
 import { OptionRow } from '../../../ui'
-import { FormField } from '../../../ui/forms'
+import { CALLSIGN_INPUT_PROPS, FormField } from '../../../ui/forms'
 import { parseTypedCallsign } from '../identityForm'
 
 // The customary use of each SSID, indexed by SSID.
@@ -59,13 +59,7 @@ export function CallsignFields() {
         formatError={code =>
           code === 'ssidInvalid' ? t('identity.typedSsidInvalid') : t(`transmit.validation.${code}`)
         }
-        isMonospaced
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...CALLSIGN_INPUT_PROPS}
         style={styles.field}
         onChangeText={handleCallsignChange}
         onBlur={normalizeCallsignText}

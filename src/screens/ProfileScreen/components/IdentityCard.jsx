@@ -31,7 +31,7 @@ export function IdentityCard() {
     >
       <StationSymbol symbolTable={symbolTable} symbolCode={symbolCode} size={48} />
       <View style={styles.texts}>
-        <Callsign stationId={stationId} variant="callsignLarge" maxFontSizeMultiplier={1.3} />
+        <Callsign stationId={stationId} variant="callsignLarge" numberOfLines={2} maxFontSizeMultiplier={1.3} />
         <View style={styles.readiness}>
           <Icon name={icon} size={16} color={color} />
           <Text variant="secondary" color={color} style={styles.texts}>

@@ -12,7 +12,7 @@ export function SelectedSymbol({ symbol: { symbolTable, symbolCode }, onConfirm 
     <View style={styles.row}>
       <StationSymbol symbolTable={symbolTable} symbolCode={symbolCode} size={48} />
       <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {t(getSymbol(symbolTable, symbolCode).nameKey)}
         </Text>
         <Text variant="callsignSmall" color="onSurfaceVariant">
