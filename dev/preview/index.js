@@ -5,6 +5,7 @@ import { updateProfile } from '../../src/store/profile'
 import { updateSettings } from '../../src/store/settings'
 import { connectEmulators } from '../connectEmulators'
 import { scaleTiming } from '../scaleTiming'
+import { showHeadUnit } from './car/showHeadUnit'
 import { renderControls } from './controls/Controls'
 import { createPreviewMap, mapInspector } from './map'
 import { createSimulatorTcpTransport } from './phone/simulatorTcpTransport'
@@ -27,7 +28,7 @@ async function startPreview(backendSettings) {
 
   // For acceptance tests and the browser's console.
   window.mapInspector = mapInspector
-  window.widepath = { store, services, phone, actions: { updateProfile, updateSettings } }
+  window.widepath = { store, services, phone, showHeadUnit, actions: { updateProfile, updateSettings } }
 }
 
 startPreview(window.backendSettings)

@@ -1,5 +1,6 @@
 import { TEST_LOGIN } from '../../testLogins'
 import { renderRoot } from '../renderRoot'
+import { CarPanel } from './CarPanel'
 import { PermissionsPanel } from './PermissionsPanel'
 import { PhonePanel } from './PhonePanel'
 import { RadioPanel } from './RadioPanel'
@@ -14,6 +15,7 @@ function Controls(panelProps) {
         Nothing goes on the air. To transmit to the simulator, enter callsign <b>{TEST_LOGIN.callsign}</b> and passcode{' '}
         <b>{TEST_LOGIN.passcode}</b> under Profile.
       </p>
+      <CarPanel {...panelProps} />
       <PhonePanel {...panelProps} />
       <PermissionsPanel {...panelProps} />
       <RadioPanel {...panelProps} />

@@ -8,6 +8,9 @@
   src: url('/fonts/Roboto-Medium.ttf');
 }
 
+body:has(.head-unit) #system-bars {
+  display: none;
+}
 aside:has(.head-unit) {
   flex-basis: 832px;
 }

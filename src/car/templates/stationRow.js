@@ -3,17 +3,19 @@ import { isPlottable } from '@widepath/domain'
 import { buildHostDistance, getHostDurationSec } from './hostMeasurements'
 import { startGuidance } from '../../store/car'
 import { getDistanceM } from '../../tools/geodesy'
+import { getStationKindName, joinDetails } from '../../ui/stations'
 import { getSymbol, SYMBOL_IMAGES } from '../../ui/symbols'
 
 // The car fills these in. They are the only parts of a row that Android Auto lets an app refresh without limit.
 const HOST_PLACEHOLDERS = { distance: '{distance}', duration: '{duration}' }
 
 function buildDetailedText(station, { userPosition, now, context: { t, units } }) {
+  const buildText = key => joinDetails([t(key, HOST_PLACEHOLDERS), getStationKindName(station, t)])
   const duration = getHostDurationSec(now - station.positionAt)
-  if (!userPosition) return { text: t('car.list.heard', HOST_PLACEHOLDERS), duration }
+  if (!userPosition) return { text: buildText('car.list.heard'), duration }
 
   const distance = buildHostDistance(getDistanceM(userPosition, station), units)
-  return { text: t('car.list.heardAtDistance', HOST_PLACEHOLDERS), distance, duration }
+  return { text: buildText('car.list.heardAtDistance'), distance, duration }
 }
 
 function describeMissingPosition(station, t) {
