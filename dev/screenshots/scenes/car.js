@@ -45,6 +45,10 @@ const driveTo =
     services.location.emitFix({ lat: lat - 0.0008, lon })
   }
 
+function failMapInitialization(services) {
+  services.map.initialize = () => Promise.reject(new Error('Simulated Mapbox failure'))
+}
+
 export const scenes = [
   { name: 'map' },
   { name: 'guidance', ...guideTo(VEHICLE_ID) },
@@ -69,6 +73,7 @@ export const scenes = [
     alertKey: 'car.alerts.arrived.title'
   },
   { name: 'caughtUp', ...guideTo(VEHICLE_ID), act: driveTo(VEHICLE_ID), alertKey: 'car.alerts.caughtUp.description' },
+  { name: 'mapFailure', configure: failMapInitialization },
   { name: 'panMode', taps: ['pan', 'zoomOut'] },
   { name: 'nearby', taps: ['car.actions.nearby'] },
   { name: 'nearbyEmpty', stations: 'none', taps: ['car.actions.nearby'] },

@@ -45,7 +45,7 @@ export function buildNavigation(inputs, platform) {
   const route = getRelativePosition(userPosition, routedPosition)
   return {
     tripId: target.id,
-    // Android Auto throws on a point without a name, although it never shows the origin's.
+    // Android Auto throws on a point without a name, so the origin has one too.
     origin: buildTripPoint(userPosition, { name: target.id, distanceM: 0, units }),
     destination: buildTripPoint(routedPosition, { name: target.id, distanceM: route.distanceM, units }),
     maneuver: buildManeuver(route, inputs, platform)

@@ -1,0 +1,3 @@
+export * from './carFixtures'
+export * from './createCarDriver'
+export * from './startTestCar'
