@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST } from '../../dev/loopback'
 import { createTcpTransport, PROBE_BYTES } from '../../src/services/tnc/tcpTransport'
 import { sendManualBeacon } from '../../src/store/beacon'
-import { enqueueMessage } from '../../src/store/outbox'
+import { selectAreMessagesLoaded, sendMessage } from '../../src/store/messages'
 import { selectStationById } from '../../src/store/stations'
 import { connectTnc, reportWriteFailure, selectIsTncConnected, transmitLine } from '../../src/store/tnc'
 import { createTestStore, OPERATOR_PROFILE } from '../support/createTestStore'
@@ -71,11 +71,18 @@ describe('Dire Wolf as a TCP KISS TNC', () => {
   })
 
   it("transmits the app's message, which decode_aprs reads", async () => {
-    store.dispatch(enqueueMessage({ id: 'm1', addressee: 'Q2DEF-9', text: 'Grüße vom Gipfel', msgNo: '12' }))
+    await waitUntil(() => selectAreMessagesLoaded(store.getState()))
+    await store.dispatch(sendMessage({ peer: 'Q2DEF-9', text: 'Grüße vom Gipfel' }))
 
     const description = runDecodeAprs(await waitForTransmission())
 
-    expect(description).toMatch(/APRS Message.*\b12\b.*"Q2DEF-9".*\nGrüße vom Gipfel/)
+    expect(description).toMatch(/APRS Message.*\b1\b.*"Q2DEF-9".*\nGrüße vom Gipfel/)
+  })
+
+  it("transmits the app's ack for a message that arrives as audio", async () => {
+    direWolf.playPacketAudio('Q2DEF-9>APRS::Q1ABC-7  :Where are you?{42')
+
+    expect(await waitForTransmission()).toBe('Q1ABC-7>APZWDP,WIDE1-1,WIDE2-1::Q2DEF-9  :ack42')
   })
 
   it('transmits text that needs a KISS escape', async () => {

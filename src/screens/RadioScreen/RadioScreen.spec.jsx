@@ -110,6 +110,14 @@ describe('RadioScreen: network form', () => {
     expect(screen.getByLabelText('Host')).toHaveDisplayValue('digipi')
   })
 
+  it('asks before leaving with an address that was typed but not used', async () => {
+    const { user } = await renderFormWithHost('digipi')
+
+    await user.press(getButton('Back'))
+
+    expect(getButton('Discard')).toBeOnTheScreen()
+  })
+
   it('offers the saved address for correction', async () => {
     const { user } = await renderRadio({ arrange: connectTcp })
 
@@ -222,11 +230,32 @@ describe('RadioScreen: RF path', () => {
     expect(selectRfPath(store.getState())).toEqual(['Q3DIG-3', 'WIDE2-1'])
   })
 
+  it('keeps the text of a dismissed custom path', async () => {
+    const { user } = await renderRadio()
+    await saveCustomPath(user, 'wide2-22')
+    await user.press(getButton('Cancel'))
+    await advanceTime(1000)
+
+    await selectPathOption(user, 'Custom path')
+
+    expect(screen.getByLabelText('Digipeaters')).toHaveDisplayValue('wide2-22')
+  })
+
   it('explains an invalid custom path', async () => {
     const { user } = await renderRadio()
 
     await saveCustomPath(user, 'wide2-22')
 
     expect(screen.getByText(/^Each digipeater is up to 6 letters or digits/)).toBeOnTheScreen()
+  })
+})
+
+describe('RadioStatusRow', () => {
+  it('shows the status and counters on the Profile tab', async () => {
+    const { services } = await renderApp({ tab: 'Profile', profile: OPERATOR_PROFILE, arrange: connectBle })
+
+    await act(async () => services.tnc.receiveLine('Q2DEF>APRS:>hi'))
+
+    expect(getButton('Connected · 1 in, 0 out')).toBeOnTheScreen()
   })
 })

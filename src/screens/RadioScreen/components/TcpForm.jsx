@@ -1,56 +1,61 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { useController, useForm } from 'react-hook-form'
+import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { connectTnc } from '../../../store/tnc'
 import { useStyles } from '../../../styles'
-import { Button, TextField } from '../../../ui'
+import { Button, ConfirmDialog } from '../../../ui'
+import { FormField, useDiscardConfirmation } from '../../../ui/forms'
 import { DEFAULT_KISS_PORT, splitAddress, TCP_ADDRESS_SCHEMA } from '../tcpAddressSchema'
 
 export function TcpForm({ initialHost = '', initialPort = DEFAULT_KISS_PORT }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: valibotResolver(TCP_ADDRESS_SCHEMA),
     defaultValues: { host: initialHost, port: String(initialPort) }
   })
-  const host = useController({ control, name: 'host' })
-  const port = useController({ control, name: 'port' })
-  const submitForm = handleSubmit(address => dispatch(connectTnc({ kind: 'tcp', ...address })))
+  const { discardDialogProps } = useDiscardConfirmation(form.formState.isDirty)
 
-  function movePastedPort() {
-    const address = splitAddress(host.field.value)
-    if (address.portText === null) return
-    host.field.onChange(address.host)
-    port.field.onChange(address.portText)
-  }
-
-  const getFieldProps = ({ field, fieldState }) => ({
-    value: field.value,
-    errorText: fieldState.error && t(`radio.tcp.errors.${fieldState.error.message}`),
-    isMonospaced: true,
-    returnKeyType: 'go',
-    onChangeText: field.onChange,
-    onSubmitEditing: submitForm
+  const submitForm = form.handleSubmit(({ host, port }) => {
+    form.reset({ host, port: String(port) })
+    dispatch(connectTnc({ kind: 'tcp', host, port }))
   })
 
+  function movePastedPort() {
+    const { host, portText } = splitAddress(form.getValues('host'))
+    if (portText === null) return
+    form.setValue('host', host, { shouldDirty: true })
+    form.setValue('port', portText, { shouldDirty: true })
+  }
+
+  const fieldProps = {
+    isMonospaced: true,
+    returnKeyType: 'go',
+    formatError: code => t(`radio.tcp.errors.${code}`),
+    onSubmitEditing: submitForm
+  }
   return (
-    <View style={styles.form}>
-      <TextField
-        label={t('radio.tcp.host')}
-        helperText={t('radio.tcp.hostHint')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onBlur={movePastedPort}
-        {...getFieldProps(host)}
-      />
-      <TextField label={t('radio.tcp.port')} inputMode="numeric" {...getFieldProps(port)} />
-      <Button label={t('radio.link.connect')} icon="lan-connect" onPress={submitForm} />
-    </View>
+    <FormProvider {...form}>
+      <View style={styles.form}>
+        <FormField
+          name="host"
+          label={t('radio.tcp.host')}
+          helperText={t('radio.tcp.hostHint')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onBlur={movePastedPort}
+          {...fieldProps}
+        />
+        <FormField name="port" label={t('radio.tcp.port')} inputMode="numeric" {...fieldProps} />
+        <Button label={t('radio.link.connect')} icon="lan-connect" onPress={submitForm} />
+      </View>
+      <ConfirmDialog {...discardDialogProps} />
+    </FormProvider>
   )
 }
 
