@@ -1,4 +1,6 @@
 import { spawnSync } from 'node:child_process'
+import os from 'node:os'
+import path from 'node:path'
 
 const DEBIAN_PACKAGE_BY_PROGRAM = {
   unshare: 'util-linux',
@@ -43,8 +45,10 @@ function checkPrerequisites() {
 }
 
 function runJest() {
-  const jestArguments = ['--config', 'test/interop/jest.config.js', '--runInBand', ...process.argv.slice(2)]
-  return runInNetworkNamespace(['jest', ...jestArguments], { stdio: 'inherit' }).status ?? 1
+  // Every user has uid 0 in the namespace, so Jest's default would be root's cache directory.
+  const cacheDirectory = path.join(os.tmpdir(), `widepath-interop-${process.getuid()}`)
+  const jestOptions = ['--config=test/interop/jest.config.js', `--cacheDirectory=${cacheDirectory}`, '--runInBand']
+  return runInNetworkNamespace(['jest', ...jestOptions, ...process.argv.slice(2)], { stdio: 'inherit' }).status ?? 1
 }
 
 checkPrerequisites()

@@ -1,5 +1,6 @@
 import { simulatorClient } from '../support/backend'
 import { GRANTED_PERMISSIONS, launchApp } from '../support/browser'
+import { openRoute } from '../support/browser/openRoute'
 import { connectToSimulatorTnc, waitForKissClient } from '../support/tnc/connectToSimulatorTnc'
 import { waitUntil } from '../support/waitUntil'
 
@@ -51,5 +52,26 @@ describe('a cold start with a TNC and Firebase unreachable', () => {
       via: 'rf',
       line: 'Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1:=4730.00N/01115.00E[On the summit'
     })
+  })
+
+  it('delivers a message that the peer acks', async () => {
+    await simulatorClient.setPeer({ stationId: 'Q5VAL-9', behavior: 'ack' })
+    const app = await launchOffGrid()
+    await openRoute(app, { name: 'Conversation', params: { peer: 'Q5VAL-9' } })
+
+    await app.getByRole('textbox', { name: 'Message' }).fill('Down by six')
+    await app.getByRole('button', { name: 'Send' }).tap()
+
+    await expect(app.getByText(/Delivered/)).toBeVisible()
+  })
+
+  it('shows and acks a received message', async () => {
+    const app = await launchOffGrid()
+    await openRoute(app, { name: 'Conversation', params: { peer: 'Q5VAL-9' } })
+
+    await simulatorClient.injectRfLines(['Q5VAL-9>APRS::Q5OFF-7  :Storm from the west{42'])
+
+    await expect(app.getByText('Storm from the west')).toBeVisible()
+    expect((await waitForTransmission()).line).toBe('Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1::Q5VAL-9  :ack42')
   })
 })
