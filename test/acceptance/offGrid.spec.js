@@ -31,7 +31,12 @@ async function launchOffGrid() {
   return app
 }
 
-const waitForTransmission = () => waitUntil(async () => (await simulatorClient.getTransmissions('Q5OFF-7'))[0])
+function waitForTransmissionContaining(text) {
+  return waitUntil(async () => {
+    const transmissions = await simulatorClient.getTransmissions('Q5OFF-7')
+    return transmissions.find(({ line }) => line.includes(text))
+  })
+}
 
 describe('a cold start with a TNC and Firebase unreachable', () => {
   it('shows a heard station on the map', async () => {
@@ -48,7 +53,7 @@ describe('a cold start with a TNC and Firebase unreachable', () => {
 
     await app.getByRole('button', { name: 'Beacon now' }).tap()
 
-    expect(await waitForTransmission()).toMatchObject({
+    expect(await waitForTransmissionContaining('On the summit')).toMatchObject({
       via: 'rf',
       line: 'Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1:=4730.00N/01115.00E[On the summit'
     })
@@ -72,6 +77,9 @@ describe('a cold start with a TNC and Firebase unreachable', () => {
     await simulatorClient.injectRfLines(['Q5VAL-9>APRS::Q5OFF-7  :Storm from the west{42'])
 
     await expect(app.getByText('Storm from the west')).toBeVisible()
-    expect((await waitForTransmission()).line).toBe('Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1::Q5VAL-9  :ack42')
+    expect(await waitForTransmissionContaining(':ack')).toMatchObject({
+      via: 'rf',
+      line: 'Q5OFF-7>APZWDP,WIDE1-1,WIDE2-1::Q5VAL-9  :ack42'
+    })
   })
 })
