@@ -6,8 +6,8 @@ const MAX_ACCURACY_M = 30
 const MIN_STEP_M = 5
 // A receiver at rest reports speeds below this.
 const MIN_MOVING_SPEED_KMH = 2
-// `accuracyM` is a 68% radius, so two fixes of a receiver at rest can be more than two radii apart.
-const JITTER_RADIUS_COUNT = 3
+// `accuracyM` is a 68% radius, so two fixes of a receiver at rest are at times more than three radii apart.
+const JITTER_RADIUS_COUNT = 4
 // Above the ground speed of an airliner.
 const MAX_SPEED_MPS = 400
 
