@@ -1,3 +1,15 @@
+import { useTranslation } from 'react-i18next'
+
+import { TracksContent } from './components/TracksContent'
+import { Screen, useUserPosition } from '../../ui'
+
 export function TracksScreen() {
-  return null
+  const { t } = useTranslation()
+  // Starts the GPS, so that a fix is ready when the recording starts.
+  useUserPosition()
+  return (
+    <Screen isTabScreen title={t('tabs.tracks')}>
+      <TracksContent />
+    </Screen>
+  )
 }

@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { exportTrack } from '../../../store/tracks'
+import { useStyles } from '../../../styles'
+import { Banner, Button } from '../../../ui'
+
+export function ExportBar({ trackId, isEmpty }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [isExporting, setIsExporting] = useState(false)
+  const [errorCode, setErrorCode] = useState(null)
+
+  async function handleExport() {
+    setErrorCode(null)
+    setIsExporting(true)
+    const result = await dispatch(exportTrack(trackId))
+    setErrorCode(result === 'exported' ? null : result)
+    setIsExporting(false)
+  }
+
+  return (
+    <View style={styles.bar}>
+      {isEmpty && <Banner icon="information-outline" tone="neutral" message={t('tracks.export.results.empty')} />}
+      {errorCode && (
+        <Banner icon="alert-circle-outline" tone="error" message={t(`tracks.export.results.${errorCode}`)} />
+      )}
+      <Button
+        icon="export-variant"
+        label={t('tracks.export.label')}
+        isDisabled={isEmpty}
+        isBusy={isExporting}
+        onPress={handleExport}
+      />
+    </View>
+  )
+}
+
+const createStyles = ({ colors, space, sizes }) => ({
+  bar: {
+    gap: space,
+    paddingHorizontal: sizes.margin,
+    paddingVertical: space,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant
+  }
+})

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+
+import { dismissRecovery } from '../../../store/tracks'
+import { Banner, useFormatters } from '../../../ui'
+
+export function RecoveryBanner({ isPaused, interruptedAt }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { formatTime } = useFormatters()
+  const messageKey = isPaused ? 'tracks.recovery.paused' : 'tracks.recovery.resumed'
+  return (
+    <Banner
+      icon="backup-restore"
+      tone="success"
+      message={t(messageKey, { time: formatTime(interruptedAt) })}
+      actionLabel={t('tracks.recovery.dismiss')}
+      onPress={() => dispatch(dismissRecovery())}
+    />
+  )
+}

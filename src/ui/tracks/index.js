@@ -1,0 +1,5 @@
+export * from './TrackFigure'
+export * from './TrackMap'
+export * from './TrackMapPlaceholder'
+export * from './TrackMarker'
+export * from './TrackNameDialog'
