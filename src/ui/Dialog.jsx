@@ -34,7 +34,7 @@ export function Dialog({ isVisible, title, description, actions, onDismiss, chil
           </ScrollView>
           <View style={styles.actions}>
             {actions.map(action => (
-              <Button key={action.label} variant="text" {...action} />
+              <Button key={action.label} variant="text" style={styles.button} {...action} />
             ))}
           </View>
         </View>
@@ -47,5 +47,6 @@ const createStyles = ({ colors, space, sizes }) => ({
   container: { alignItems: 'center', paddingHorizontal: space * 3 },
   dialog: { width: '100%', maxWidth: space * 55, borderRadius: sizes.sheetRadius, backgroundColor: colors.surface },
   content: { gap: space * 2, padding: space * 3, paddingBottom: space },
+  button: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space * 1.5 }
 })
