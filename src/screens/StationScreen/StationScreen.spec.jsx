@@ -7,9 +7,11 @@ import { receiveRfLine, setConnected } from '../../../test/support/map/mapFixtur
 import { advanceTime, renderApp } from '../../../test/support/renderApp'
 import { selectFollowedIds } from '../../store/follows'
 import { selectSelectedStationId } from '../../store/map'
+import { setIsCarConnected } from '../../store/runtime'
 import { spellCallsign } from '../../tools/spellCallsign'
 
 const CAR_LINE = 'Q2DEF-9>APRS,Q3DIG*,qAR,Q3GW-10:!4830.00N/01115.00E>090/043/A=001640heading home'
+const OBJECT_PAGE = { stationId: 'AID 3', lines: ['Q2DEF>APRS:;AID 3    *081200z4830.00N/01115.00E+water'] }
 const WEATHER_LINES = [
   'Q2DEF-9>APRS:!4830.00N/01115.00E_090/005g008t032r000p000h90b09900',
   'Q2DEF-9>APRS:!4830.00N/01115.00E_200/010g018t050r010p050h78b09980'
@@ -115,6 +117,22 @@ describe('actions', () => {
     expect(services.device.openedUrls).toEqual(['geo:48.50000,11.25000?q=48.50000,11.25000'])
   })
 
+  it('opens the conversation with the owner of an object', async () => {
+    const { user } = await renderStation(OBJECT_PAGE)
+
+    await user.press(getButton('Message owner'))
+
+    expect(getTitle('Q2DEF')).toBeOnTheScreen()
+  })
+
+  it('offers guidance while a car is connected', async () => {
+    const { store } = await renderStation()
+
+    await act(async () => store.dispatch(setIsCarConnected(true)))
+
+    expect(getButton('Send to car')).toBeOnTheScreen()
+  })
+
   it('selects the station on the map', async () => {
     const { store, user } = await renderStation()
 
@@ -139,7 +157,7 @@ describe('actions', () => {
     ['a digipeater', 'Q3DIG', {}],
     ['the gateway', 'Q3GW-10', {}],
     ['another SSID', 'Q2DEF-7', { lines: ['Q2DEF-7>APRS:>handheld', CAR_LINE] }],
-    ['the owner', 'Q2DEF', { stationId: 'AID 3', lines: ['Q2DEF>APRS:;AID 3    *081200z4830.00N/01115.00E+water'] }]
+    ['the owner', 'Q2DEF', OBJECT_PAGE]
   ])('opens the page of %s', async (_title, stationId, options) => {
     const { user } = await renderStation(options)
 

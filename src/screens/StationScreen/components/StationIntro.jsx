@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
 import { Banner, Text, useFormatters, useServerNow } from '../../../ui'
+import { SendToCarButton } from '../../../ui/car'
 import { getStationKindName, MotionMeasurements, StationActions, StationHeading } from '../../../ui/stations'
 
 export function StationIntro({ station }) {
@@ -24,11 +25,15 @@ export function StationIntro({ station }) {
           <Text selectable>{station.statusText}</Text>
         </View>
       )}
-      <StationActions station={station} />
+      <View style={styles.actions}>
+        <StationActions station={station} />
+        <SendToCarButton stationId={station.id} />
+      </View>
     </View>
   )
 }
 
 const createStyles = ({ space, sizes }) => ({
-  intro: { gap: space * 1.75, paddingHorizontal: sizes.margin, paddingTop: space * 1.75 }
+  intro: { gap: space * 1.75, paddingHorizontal: sizes.margin, paddingTop: space * 1.75 },
+  actions: { gap: space }
 })
