@@ -10,7 +10,7 @@ describe('one beacon', () => {
   it('is sent and confirmed', async () => {
     const { car, services } = await startTestCar({ profile: MANUAL_PROFILE })
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(services.outbox.getSubmittedLines()).toEqual([expect.stringMatching(/^Q1ABC-7>.*:=4830.00N.01115.00E/)])
     expect(car.getAlert()).toEqual(['Beacon sent', 'From Q1ABC-7'])
@@ -20,7 +20,7 @@ describe('one beacon', () => {
     const { car, services } = await startTestCar({ profile: MANUAL_PROFILE })
     services.outbox.setAutoSend(false)
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toContain('Sending your beacon…')
   })
@@ -28,7 +28,7 @@ describe('one beacon', () => {
   it('reports a failure on the server', async () => {
     const { car, services } = await startTestCar({ profile: MANUAL_PROFILE })
     services.outbox.setAutoSend(false)
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     const [{ id }] = services.outbox.getSubmittedItems()
     services.outbox.updateDelivery(id, { status: 'failed', failureReason: 'loginRefused' })
@@ -41,7 +41,7 @@ describe('one beacon', () => {
     const { car, services } = await startTestCar({ profile: MANUAL_PROFILE })
     setConnected(services, false)
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toContain('Waiting for a connection')
   })
@@ -49,7 +49,7 @@ describe('one beacon', () => {
   it('waits for a GPS fix', async () => {
     const { car } = await startTestCar({ profile: MANUAL_PROFILE, position: null })
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toContain('Getting your position…')
   })
@@ -63,7 +63,7 @@ describe('one beacon', () => {
   ])('is refused with "%s"', async (expectedReason, options) => {
     const { car, services } = await startTestCar(options)
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toEqual(['Beacon not sent', expectedReason])
     expect(services.outbox.getSubmittedItems()).toEqual([])
@@ -71,9 +71,9 @@ describe('one beacon', () => {
 
   it('is refused within 15 s of the previous one', async () => {
     const { car } = await startTestCar({ profile: MANUAL_PROFILE })
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toEqual(['Beacon not sent', 'Beacons stay at least 15 seconds apart.'])
   })
@@ -86,7 +86,7 @@ describe.each([
   it('comes before the beacon', async () => {
     const { car, services } = await startTestCar({ profile })
 
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     expect(car.getAlert()).toContain(expectedTitle)
     expect(services.outbox.getSubmittedItems()).toEqual([])
@@ -94,7 +94,7 @@ describe.each([
 
   it('sends the beacon on a confirmation', async () => {
     const { car } = await startTestCar({ profile })
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     await car.press('Send')
 
@@ -103,7 +103,7 @@ describe.each([
 
   it('sends nothing when Android Auto triggers the default action on a timeout', async () => {
     const { car, services } = await startTestCar({ profile })
-    await car.press('beacon')
+    await car.press('sendBeacon')
 
     await jest.advanceTimersByTimeAsync(12_000)
 

@@ -16,7 +16,7 @@ describe.each(['android', 'ios'])('a car on %s', platform => {
     const { car } = await startTestCar({ platform })
 
     expect(car.getHeaderActionNames()).toEqual(['Nearby', 'Followed'])
-    expect(car.getMapButtonNames()).toEqual(['pan', 'recenter', 'autoBeaconOff', 'beacon'])
+    expect(car.getMapButtonNames()).toEqual(['pan', 'recenter', 'autoBeaconOff', 'sendBeacon'])
     expect(car.getAlert()).toBeNull()
   })
 

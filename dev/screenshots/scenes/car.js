@@ -94,13 +94,18 @@ export const scenes = [
   },
   { name: 'noFix', position: null, ...guideTo(VEHICLE_ID), alertKey: 'car.status.noFix.description' },
   { name: 'offline', act: ({ disconnectNetwork }) => disconnectNetwork(), alertKey: 'car.status.offline.description' },
-  { name: 'beaconSent', profile: MANUAL_PROFILE, taps: ['beacon'], alertKey: 'car.alerts.beaconSent.title' },
-  { name: 'beaconRefused', taps: ['beacon'], alertKey: 'car.reasons.noCallsign' },
-  { name: 'beaconFirst', profile: OPERATOR_PROFILE, taps: ['beacon'], alertKey: 'car.alerts.confirmFirstBeacon.title' },
+  { name: 'beaconSent', profile: MANUAL_PROFILE, taps: ['sendBeacon'], alertKey: 'car.alerts.beaconSent.title' },
+  { name: 'beaconRefused', taps: ['sendBeacon'], alertKey: 'car.reasons.noCallsign' },
+  {
+    name: 'beaconFirst',
+    profile: OPERATOR_PROFILE,
+    taps: ['sendBeacon'],
+    alertKey: 'car.alerts.confirmFirstBeacon.title'
+  },
   {
     name: 'beaconPrivacyZone',
     profile: { ...MANUAL_PROFILE, privacyZone: { ...HOME_POSITION, radiusM: 500 } },
-    taps: ['beacon'],
+    taps: ['sendBeacon'],
     alertKey: 'car.alerts.confirmPrivacyZone.title'
   },
   { name: 'autoBeacon', profile: MANUAL_PROFILE, taps: ['autoBeaconOff'], alertKey: 'car.alerts.autoBeaconOn.title' }

@@ -75,7 +75,7 @@ describe('camera', () => {
 
     await applyChange(() => driveTo({ lat: 48.6, lon: 11.3 }))
 
-    expect(getProps('Camera')).toMatchObject({ centerCoordinate: [11.3, 48.6], zoomLevel: 11 })
+    expect(getProps('Camera')).toMatchObject({ centerCoordinate: [11.3, 48.6], zoomLevel: 10 })
   })
 
   it('shows the whole route during guidance', async () => {
@@ -93,7 +93,7 @@ describe('camera', () => {
 
     await applyChange(() => driveTo({ lat: 48.6, lon: 11.3 }))
 
-    expect(getProps('Camera').centerCoordinate).toEqual([expect.closeTo(11.284, 3), expect.closeTo(48.5, 3)])
+    expect(getProps('Camera').centerCoordinate).toEqual([expect.closeTo(11.319, 3), expect.closeTo(48.5, 3)])
   })
 
   it('returns to the car on the recenter button', async () => {
@@ -111,13 +111,13 @@ describe('camera', () => {
 
     await applyChange(() => car.press('zoomOut'))
 
-    expect(getProps('Camera').zoomLevel).toBe(10)
+    expect(getProps('Camera').zoomLevel).toBe(9)
   })
 
   it.each([
-    [4, 13],
+    [4, 12],
     [1e9, 18],
-    [-1, 11]
+    [-1, 10]
   ])('answers a pinch of scale %d with zoom %d', async (scale, expectedZoom) => {
     const { map } = await renderCarMap()
 

@@ -9,10 +9,10 @@ const QUESTION_DURATION_MS = 10 * SECOND_MS
 const IMAGE_BY_KIND = {
   arrived: ICON_IMAGES.arrival,
   caughtUp: ICON_IMAGES.arrival,
-  beaconLocating: ICON_IMAGES.beacon,
-  beaconSending: ICON_IMAGES.beacon,
+  beaconLocating: ICON_IMAGES.sendBeacon,
+  beaconSending: ICON_IMAGES.sendBeacon,
   beaconSent: ICON_IMAGES.success,
-  confirmFirstBeacon: ICON_IMAGES.beacon,
+  confirmFirstBeacon: ICON_IMAGES.sendBeacon,
   confirmAutoBeacon: ICON_IMAGES.autoBeaconOn,
   autoBeaconOn: ICON_IMAGES.autoBeaconOn,
   autoBeaconOff: ICON_IMAGES.autoBeaconOff

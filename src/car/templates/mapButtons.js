@@ -37,6 +37,6 @@ export function buildMapButtons({ isPanMode, isPanned, isAutoBeaconOn }, dispatc
     panButton,
     recenterButton,
     buildButton(autoBeaconImage, setCarAutoBeacon(!isAutoBeaconOn)),
-    buildButton(ICON_IMAGES.beacon, sendCarBeacon())
+    buildButton(ICON_IMAGES.sendBeacon, sendCarBeacon())
   ]
 }

@@ -5,7 +5,7 @@ import { selectUserPosition } from '../location'
 import { selectViewport } from '../map'
 import { selectCameraOverride, selectCarDisplay, selectRoutedPosition } from './carSlice'
 
-const DEFAULT_ZOOM = 11
+const DEFAULT_ZOOM = 10
 const MAX_FITTED_ZOOM = 15
 // Keeps a symbol and its label at each end of the line visible.
 const FITTED_AREA_FRACTION = 0.7
