@@ -8,6 +8,6 @@ export { selectCanAddRfPath, selectTransmitAvailability } from './transmitAvaila
 
 export const outboxDomain = {
   slice: outboxSlice,
-  persistOptions: { whitelist: ['items', 'nextSequenceNumber'] },
+  persistOptions: { whitelist: ['items', 'nextSequenceNumber', 'updatedAt'] },
   registerListeners: registerOutboxListeners
 }

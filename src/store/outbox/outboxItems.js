@@ -63,3 +63,19 @@ export function endDeliveries(item, paths, outcome) {
   const needsWithdrawal = item.needsWithdrawal || (paths.includes('internet') && isPendingOnServer(item))
   return paths.reduce((endedItem, path) => changeDelivery(endedItem, path, outcome), { ...item, needsWithdrawal })
 }
+
+/** Moves the times of an item by `offsetMs`. Its true age is then unknown, so an item with a lifetime is stale. */
+export function shiftItemTimes(item, offsetMs) {
+  const shiftTime = time => (time ? time + offsetMs : time)
+  const deliveries = Object.entries(item.deliveries).map(([path, delivery]) => [
+    path,
+    { ...delivery, sentAt: shiftTime(delivery.sentAt), dueAt: shiftTime(delivery.dueAt) }
+  ])
+  return {
+    ...item,
+    queuedAt: shiftTime(item.queuedAt),
+    updatedAt: shiftTime(item.updatedAt),
+    staleAt: item.staleAt === null ? null : shiftTime(item.queuedAt),
+    deliveries: Object.fromEntries(deliveries)
+  }
+}

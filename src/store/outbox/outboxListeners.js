@@ -1,10 +1,18 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
 import { setIsUserPinned } from '../auth'
 import { scheduleDeadline, subscribeWithBackoff, syncSubscriptions, watchSelector } from '../effects'
 import { selectProfile } from '../profile'
-import { startEffects } from '../runtime'
+import { checkDeadlines, startEffects } from '../runtime'
 import { receiveRfPacket } from '../tnc'
 import { receiveServerDelivery, runInternetWorker } from './actions/internetActions'
-import { failExpiredItems, failRevokedItems, removeFinishedItems, reportItem } from './actions/itemActions'
+import {
+  correctClockRollback,
+  failExpiredItems,
+  failRevokedItems,
+  removeFinishedItems,
+  reportItem
+} from './actions/itemActions'
 import { recordDigipeat, runRfWorker } from './actions/rfActions'
 import { selectItems } from './outboxSlice'
 import {
@@ -34,6 +42,10 @@ export function registerOutboxListeners(startListening) {
     scheduleDeadline(startListening, { selectDeadlineAt, onDeadline: ({ dispatch }) => dispatch(createThunk()) })
   }
 
+  startListening({
+    matcher: isAnyOf(startEffects, checkDeadlines),
+    effect: (_action, { dispatch }) => dispatch(correctClockRollback())
+  })
   startListening({ actionCreator: startEffects, effect: reportStoredItems })
   startListening({
     actionCreator: receiveRfPacket,

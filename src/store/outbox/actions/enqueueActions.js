@@ -7,7 +7,7 @@ import { selectProfile } from '../../profile'
 import { buildItem, getPendingPaths, isPendingOnPath, requeueDelivery } from '../outboxItems'
 import { addItem, selectItemByReferenceId, selectItems } from '../outboxSlice'
 import { selectCanAddRfPath, selectTransmitPermission } from '../transmitAvailability'
-import { cancelOutboxItem, expireItem, reportItem, updateItem } from './itemActions'
+import { cancelOutboxItem, correctClockRollback, expireItem, reportItem, updateItem } from './itemActions'
 
 // Keeps the persisted queue under 1 MB.
 const MAX_ITEM_COUNT = 1000
@@ -63,6 +63,7 @@ const addRfPath =
 export const enqueueMessage =
   ({ id, ...content }) =>
   (dispatch, getState, { timing }) => {
+    dispatch(correctClockRollback())
     const previousItem = selectItemByReferenceId(getState(), id)
     if (selectCanAddRfPath(getState(), id)) return dispatch(addRfPath(previousItem))
     if (previousItem && getPendingPaths(previousItem).length > 0) return QUEUED
@@ -81,6 +82,7 @@ export const enqueueMessage =
 export const enqueueAck =
   ({ source, ...content }) =>
   (dispatch, getState, { timing }) => {
+    dispatch(correctClockRollback())
     const { fields, reason } = prepareFields(getState(), 'ack', content)
     if (reason) return { isQueued: false, reason }
 
@@ -99,6 +101,7 @@ export const enqueueAck =
 export const enqueueBeacon =
   ({ id, fixedAt, ...content }) =>
   (dispatch, getState, { timing }) => {
+    dispatch(correctClockRollback())
     const { fields, reason } = prepareFields(getState(), 'beacon', content)
     if (reason) return { isQueued: false, reason }
 

@@ -4,7 +4,15 @@ import { shallowEqual } from 'react-redux'
 
 import { selectOwnStationId } from '../../profile'
 import { endDeliveries, getPendingPaths, getScheduledPaths, isPendingOnServer } from '../outboxItems'
-import { replaceItem, reportOutboxStatus, selectItemByReferenceId, selectItems, setItems } from '../outboxSlice'
+import {
+  replaceItem,
+  reportOutboxStatus,
+  selectItemByReferenceId,
+  selectItems,
+  selectUpdatedAt,
+  setItems,
+  shiftTimes
+} from '../outboxSlice'
 import { getExpiryAt, getRemovalAt } from '../queueSelectors'
 import { buildStatusReport } from '../statusReport'
 import { selectTransmitPermission } from '../transmitAvailability'
@@ -15,8 +23,15 @@ export const reportItem = item => dispatch => {
   if (item.referenceId !== null) dispatch(reportOutboxStatus(buildStatusReport(item)))
 }
 
+/** After the phone's clock was set back, the deadlines of the queue would stall it until the clock reached them again. */
+export const correctClockRollback = () => (dispatch, getState) => {
+  const offsetMs = Date.now() - selectUpdatedAt(getState())
+  if (offsetMs < 0) dispatch(shiftTimes(offsetMs))
+}
+
 /** Replaces an item with `transform(item)`, and reports its status if that changed. */
 export const updateItem = (itemId, transform) => (dispatch, getState) => {
+  dispatch(correctClockRollback())
   const items = selectItems(getState())
   const index = items.findIndex(({ id }) => id === itemId)
   if (index === -1) return
@@ -35,7 +50,7 @@ export const failPaths = (itemId, paths, failureReason) => dispatch => {
 export const cancelOutboxItem = id => (dispatch, getState) => {
   const item = selectItemByReferenceId(getState(), id)
   if (!item) return
-  dispatch(updateItem(item.id, () => ({ ...item, referenceId: null })))
+  dispatch(updateItem(item.id, currentItem => ({ ...currentItem, referenceId: null })))
   dispatch(failPaths(item.id, getPendingPaths(item), 'cancelled'))
 }
 
