@@ -80,7 +80,7 @@ describe('status', () => {
     ['an ack of another number', { msgNo: '2' }, 'sent'],
     ['an ack for another own SSID', { addressee: 'Q1ABC-9' }, 'sent'],
     ['an ack from an hour before the message', { receivedAt: Date.parse('2027-01-08T11:00Z') }, 'sent']
-  ])('after %s (%j) is %s', async (_description, ackChanges, expectedStatus) => {
+  ])('after %s %j is %s', async (_description, ackChanges, expectedStatus) => {
     const { store, services } = await startOperatorStore()
     await sendText(store)
 

@@ -137,6 +137,16 @@ describe('sending by RF', () => {
     expect(getRfPayloads(services)).toEqual([':Q2DEF    :hello{1'])
   })
 
+  it("accepts an ack after the phone's clock was set back", async () => {
+    const { store, services } = await startRadioStore()
+    await sendText(store)
+    jest.setSystemTime(Date.now() - HOUR_MS)
+
+    services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-7  :ack1')
+
+    expect(getStatuses(store)).toEqual(['acked'])
+  })
+
   it('fails after 3 retries and 210 s', async () => {
     const { store } = await startRadioStore()
     await sendText(store)

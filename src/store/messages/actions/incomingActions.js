@@ -42,7 +42,12 @@ export const receiveMessages =
     }
   }
 
-/** Numbers restart after a reinstallation, so an ack that is older than a message answers an earlier one. */
+/** Numbers restart after a reinstallation, so a stored ack that is older than `message` answers an earlier one. */
+function isAckOutdated(state, ack, message) {
+  // `createdAt` is in the future after a fast clock has been corrected.
+  return ack.receivedAt + CLOCK_TOLERANCE_MS < Math.min(message.createdAt, getServerNow(state))
+}
+
 function findAnsweredMessage(state, ack) {
   const peer = normalizeStationId(ack.sender)
   // The two-character reply-ack field pads a number with zeros.
@@ -53,7 +58,7 @@ function findAnsweredMessage(state, ack) {
       message.direction === 'out' &&
       message.peer === peer &&
       message.ownStationId === ack.addressee &&
-      message.createdAt < ack.receivedAt + CLOCK_TOLERANCE_MS
+      !isAckOutdated(state, ack, message)
   )
 }
 
