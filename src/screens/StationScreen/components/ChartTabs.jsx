@@ -42,7 +42,7 @@ const createStyles = ({ colors, space, sizes }) => ({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: space * 0.75,
+    paddingHorizontal: space / 2,
     paddingBottom: 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant
