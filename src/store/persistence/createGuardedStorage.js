@@ -2,7 +2,7 @@ export const STORAGE_FORMAT_VERSION = 1
 
 /**
  * Wraps the storage service with two guarantees:
- * - A key that could not be read is never written, so that default state cannot replace the user's data.
+ * - A key that could not be read is never overwritten, so that default state cannot replace the user's data.
  * - Writes run in order and never reject. A failed write stays in memory and is retried with the next one.
  */
 export function createGuardedStorage(storage, { onReadFailure, onWriteResult }) {
@@ -39,6 +39,7 @@ export function createGuardedStorage(storage, { onReadFailure, onWriteResult }) 
   }
 
   function removeItem(key) {
+    unreadableKeys.delete(key)
     return setItem(key, null)
   }
 

@@ -33,6 +33,15 @@ describe('createGuardedStorage', () => {
     expect(storage.valueByKey.get('points:0')).toBe('{"vers')
   })
 
+  it('removes a corrupt record on request', async () => {
+    const { storage, guardedStorage } = createStorages([['points:0', '{"vers']])
+    await guardedStorage.readRecord('points:0')
+
+    await guardedStorage.removeItem('points:0')
+
+    expect(storage.valueByKey.has('points:0')).toBe(false)
+  })
+
   it('reads a record whose write failed from memory', async () => {
     const { storage, guardedStorage } = createStorages()
     storage.isWriteFailing = true
