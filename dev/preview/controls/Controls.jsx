@@ -1,6 +1,7 @@
 import { TEST_LOGIN } from '../../testLogins'
 import { renderRoot } from '../renderRoot'
 import { CarPanel } from './CarPanel'
+import { NotificationsPanel } from './NotificationsPanel'
 import { PermissionsPanel } from './PermissionsPanel'
 import { PhonePanel } from './PhonePanel'
 import { RadioPanel } from './RadioPanel'
@@ -20,6 +21,7 @@ function Controls(panelProps) {
       <PermissionsPanel {...panelProps} />
       <RadioPanel {...panelProps} />
       <StorePanel {...panelProps} />
+      <NotificationsPanel {...panelProps} />
       <SystemPanel {...panelProps} />
     </div>
   )

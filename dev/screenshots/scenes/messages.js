@@ -146,6 +146,13 @@ const CONVERSATION_STATES = [
     name: 'longConversation',
     arrange: arrangeHistory(LONG_HISTORY),
     act: controls => receiveMessage(controls, PEER, 'That was the last runner')
+  },
+  {
+    name: 'scrolledBack',
+    arrange: arrangeHistory(LONG_HISTORY),
+    async act({ scrollTo }) {
+      for (const number of [9994, 9992, 9990]) await scrollTo(`Checkpoint report ${number}`)
+    }
   }
 ]
 

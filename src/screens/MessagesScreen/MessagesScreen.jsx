@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { ConversationList } from './components/ConversationList'
-import { InboxBanner } from './components/InboxBanner'
 import { selectAreMessagesLoaded } from '../../store/messages'
 import { selectCallsign } from '../../store/profile'
 import { Screen } from '../../ui'
@@ -20,7 +19,6 @@ export function MessagesScreen({ navigation }) {
 
   return (
     <Screen isTabScreen title={t('tabs.messages')} actions={callsign ? [newMessageAction] : []}>
-      <InboxBanner />
       {areMessagesLoaded ? <ConversationList newMessageAction={newMessageAction} /> : <HistoryPlaceholder />}
     </Screen>
   )

@@ -10,6 +10,7 @@ import { Suggestions } from './components/Suggestions'
 import { isKnownAddressee } from './isKnownAddressee'
 import { useStyles } from '../../styles'
 import { ConfirmDialog, Screen, ScrollContent, TextField } from '../../ui'
+import { CALLSIGN_INPUT_PROPS } from '../../ui/forms'
 
 const FORM_SCHEMA = v.object({ peer: ADDRESSEE_SCHEMA })
 
@@ -35,14 +36,8 @@ export function NewMessageScreen({ navigation }) {
           helperText={t('messages.recipient.hint')}
           errorText={fieldState.error && t(`transmit.validation.${fieldState.error.message}`)}
           value={field.value}
-          isMonospaced
           autoFocus
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          keyboardType="ascii-capable"
-          returnKeyType="next"
-          submitBehavior="submit"
+          {...CALLSIGN_INPUT_PROPS}
           onChangeText={field.onChange}
           onSubmitEditing={submitForm}
           style={styles.field}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { closeNotificationOffer, selectNeedsNotificationOffer } from '../../store/messages'
@@ -16,9 +15,8 @@ export function NotificationOffer() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isNeeded = useSelector(selectNeedsNotificationOffer)
-  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible)
   const { action } = usePermission('notifications')
-  if (!isNeeded || isKeyboardVisible) return null
+  if (!isNeeded) return null
 
   function handleAccept() {
     dispatch(closeNotificationOffer())
@@ -42,7 +40,15 @@ export function NotificationOffer() {
 }
 
 const createStyles = ({ colors, space, sizes }) => ({
-  offer: { paddingTop: space * 1.5, backgroundColor: colors.surfaceVariant },
+  offer: {
+    marginHorizontal: sizes.margin,
+    marginVertical: space,
+    paddingTop: space * 1.5,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: sizes.cardRadius,
+    backgroundColor: colors.surface
+  },
   reason: { flexDirection: 'row', alignItems: 'center', gap: space * 1.5, paddingHorizontal: sizes.margin },
   text: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' }

@@ -1,6 +1,6 @@
 import { ADDRESSEE_SCHEMA, getValidationError, MESSAGE_TEXT_SCHEMA } from '@widepath/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MessageField } from './MessageField'
@@ -36,12 +36,18 @@ export function Composer({ peer }) {
 
   return (
     <View style={styles.composer}>
-      {peerErrorKey ? <Banner icon="broadcast-off" tone="warning" message={t(peerErrorKey)} /> : <TransmitBanner />}
-      {hasInvalidText && (
-        <Text aria-live="polite" variant="secondary" color="error" style={styles.errorText}>
-          {t(textErrorKey)}
-        </Text>
-      )}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.reasons}>
+        {hasInvalidText && (
+          <Text aria-live="polite" variant="secondary" color="error" style={styles.errorText}>
+            {t(textErrorKey)}
+          </Text>
+        )}
+        {peerErrorKey ? (
+          <Banner icon="broadcast-off" tone="warning" message={t(peerErrorKey)} style={styles.banner} />
+        ) : (
+          <TransmitBanner style={styles.banner} />
+        )}
+      </ScrollView>
       <View style={styles.inputRow}>
         <MessageField
           text={draft}
@@ -65,13 +71,16 @@ export function Composer({ peer }) {
 
 const createStyles = ({ colors, space }) => ({
   composer: {
-    gap: space,
+    flexShrink: 1,
     paddingHorizontal: space * 1.5,
     paddingVertical: space * 1.25,
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant
   },
-  errorText: { paddingHorizontal: space * 2 },
+  // With a large font or an open keyboard, the reasons scroll instead of displacing the field.
+  reasons: { flexGrow: 0, maxHeight: space * 17 },
+  banner: { marginBottom: space, paddingVertical: space },
+  errorText: { marginBottom: space, paddingHorizontal: space * 2 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: space },
   sendButton: { backgroundColor: colors.primary },
   disabledSendButton: { backgroundColor: colors.surfaceDisabled }

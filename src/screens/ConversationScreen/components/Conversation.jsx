@@ -10,7 +10,6 @@ import { closeConversation, openConversation, selectConversationMessages } from 
 import { selectCallsign } from '../../../store/profile'
 import { useStyles } from '../../../styles'
 import { useVisibleEffect } from '../../../ui'
-import { NotificationOffer } from '../../../ui/messages'
 
 export function Conversation({ peer }) {
   const styles = useStyles(createStyles)
@@ -29,7 +28,6 @@ export function Conversation({ peer }) {
   if (!callsign && !hasMessages) return <CallsignPrompt peer={peer} />
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
-      {hasMessages && <NotificationOffer />}
       {hasMessages ? <MessageList messages={messages} /> : <EmptyConversation peer={peer} />}
       <Composer peer={peer} />
     </KeyboardAvoidingView>

@@ -28,6 +28,7 @@ export function MessageField({ text, hasError, ...inputProps }) {
         maxLength={MAX_DRAFT_LENGTH}
         maxFontSizeMultiplier={2}
         multiline
+        disableFullscreenUI
         returnKeyType="send"
         submitBehavior="submit"
         style={styles.input}

@@ -8,6 +8,7 @@ import { MessageRow } from './MessageRow'
 import { useStyles } from '../../../styles'
 import { isSameDay } from '../../../tools/isSameDay'
 import { IconButton } from '../../../ui'
+import { NotificationOffer } from '../../../ui/messages'
 import { useLatestMessageScroll } from '../useLatestMessageScroll'
 
 const PAGE_MESSAGE_COUNT = 100
@@ -43,6 +44,7 @@ export function MessageList({ messages }) {
         data={rows}
         keyExtractor={getMessageKey}
         renderItem={renderRow}
+        ListHeaderComponent={NotificationOffer}
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

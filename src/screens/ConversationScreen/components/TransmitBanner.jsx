@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectTransmitAvailability } from '../../../store/outbox'
-import { useStyles } from '../../../styles'
 import { Banner } from '../../../ui'
 import { useRemedyAction } from '../useRemedyAction'
 
@@ -25,8 +24,7 @@ function getLimitation({ canTransmit, reason, onlyPath, internet, rf }) {
   }
 }
 
-export function TransmitBanner() {
-  const styles = useStyles(createStyles)
+export function TransmitBanner({ style }) {
   const { t } = useTranslation()
   const limitation = getLimitation(useSelector(selectTransmitAvailability))
   const action = useRemedyAction(limitation?.reason)
@@ -34,9 +32,5 @@ export function TransmitBanner() {
 
   const { icon, tone, messageKey, reason } = limitation
   const actionProps = reason ? { actionLabel: action.label, onPress: action.onPress } : {}
-  return <Banner icon={icon} tone={tone} message={t(messageKey)} style={styles.banner} {...actionProps} />
+  return <Banner icon={icon} tone={tone} message={t(messageKey)} style={style} {...actionProps} />
 }
-
-const createStyles = ({ space }) => ({
-  banner: { paddingVertical: space }
-})

@@ -4,11 +4,19 @@ import { useSelector } from 'react-redux'
 
 import { ConversationRow } from './ConversationRow'
 import { EmptyInbox } from './EmptyInbox'
+import { InboxBanner } from './InboxBanner'
 import { selectConversations } from '../../../store/messages'
 import { ConversationMenu, NotificationOffer } from '../../../ui/messages'
 
 // The default keeps the first visible row in place, which would hide a conversation that moves above it.
 const NO_SCROLL_ANCHORING = { disabled: true }
+
+const LIST_HEADER = (
+  <>
+    <InboxBanner />
+    <NotificationOffer />
+  </>
+)
 
 const getConversationKey = conversation => conversation.peer
 
@@ -23,13 +31,16 @@ export function ConversationList({ newMessageAction }) {
   return (
     <>
       {conversations.length === 0 ? (
-        <EmptyInbox newMessageAction={newMessageAction} />
+        <>
+          <InboxBanner />
+          <EmptyInbox newMessageAction={newMessageAction} />
+        </>
       ) : (
         <FlashList
           data={conversations}
           keyExtractor={getConversationKey}
           renderItem={renderRow}
-          ListHeaderComponent={NotificationOffer}
+          ListHeaderComponent={LIST_HEADER}
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         />
       )}

@@ -8,7 +8,7 @@ import { selectDraft } from '../../../store/messages'
 import { useStyles } from '../../../styles'
 import { isSameDay } from '../../../tools/isSameDay'
 import { spellCallsign } from '../../../tools/spellCallsign'
-import { Callsign, CountBadge, Icon, Text, Touchable, useFormatters, useServerNow } from '../../../ui'
+import { Callsign, CountBadge, Divider, Icon, ListRow, Text, useFormatters, useServerNow } from '../../../ui'
 import { PeerAvatar, STYLE_BY_STATUS } from '../../../ui/messages'
 
 function useMessageTime(message) {
@@ -37,50 +37,47 @@ export const ConversationRow = memo(function ConversationRow({ peer, lastMessage
     time
   ]
 
-  return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      style={styles.row}
-      onPress={() => navigation.navigate('Conversation', { peer })}
-      onLongPress={() => onOpenMenu({ peer, hasUnread })}
-    >
-      <PeerAvatar peer={peer} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Callsign stationId={peer} />
-          <Text variant={hasUnread ? 'label' : 'caption'} color={hasUnread ? 'primary' : 'onSurfaceVariant'}>
-            {time}
-          </Text>
-        </View>
-        <View style={styles.previewLine}>
-          {status && <Icon name={STYLE_BY_STATUS[status].icon} color={STYLE_BY_STATUS[status].color} size={16} />}
-          {isDraftShown && <Icon name="pencil-outline" color="primary" size={16} />}
-          <Text
-            variant="secondary"
-            color={hasUnread ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
-            style={styles.preview}
-          >
-            {preview}
-          </Text>
-          {hasUnread && <CountBadge count={unreadCount} />}
-        </View>
+  const summary = (
+    <View style={styles.texts}>
+      <View style={styles.titleLine}>
+        <Callsign stationId={peer} />
+        <Text variant={hasUnread ? 'label' : 'caption'} color={hasUnread ? 'primary' : 'onSurfaceVariant'}>
+          {time}
+        </Text>
       </View>
-    </Touchable>
+      <View style={styles.previewLine}>
+        {status && <Icon name={STYLE_BY_STATUS[status].icon} color={STYLE_BY_STATUS[status].color} size={16} />}
+        {isDraftShown && <Icon name="pencil-outline" color="primary" size={16} />}
+        <Text
+          variant="secondary"
+          color={hasUnread ? 'onSurface' : 'onSurfaceVariant'}
+          numberOfLines={1}
+          style={styles.preview}
+        >
+          {preview}
+        </Text>
+        {hasUnread && <CountBadge count={unreadCount} />}
+      </View>
+    </View>
+  )
+
+  return (
+    <>
+      <ListRow
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        leading={<PeerAvatar peer={peer} />}
+        title={summary}
+        trailing={null}
+        onPress={() => navigation.navigate('Conversation', { peer })}
+        onLongPress={() => onOpenMenu({ peer, hasUnread })}
+      />
+      <Divider />
+    </>
   )
 })
 
-const createStyles = ({ colors, space, sizes }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space * 1.5,
-    paddingHorizontal: sizes.margin,
-    paddingVertical: space * 1.75,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.outlineVariant
-  },
-  texts: { flex: 1, gap: space / 4 },
+const createStyles = ({ space }) => ({
+  texts: { gap: space / 4, paddingVertical: space / 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
