@@ -11,7 +11,7 @@ const SCALE_BY_SUFFIX = { '': 1, '@2x': 2, '@3x': 3 }
 const BEARING_COUNT = 16
 
 // A car chooses the colour behind a button and Android Auto does not tint it, so each icon has its own background.
-const NEUTRAL = { background: '#232B36', foreground: '#F1F4F9' }
+const NEUTRAL = { background: '#323B47', foreground: '#F1F4F9' }
 const TRANSMIT = { background: '#FFB86B', foreground: '#4A2800' }
 const SUCCESS = { background: '#1B6B3A', foreground: '#FFFFFF' }
 const ERROR = { background: '#B3261E', foreground: '#FFFFFF' }

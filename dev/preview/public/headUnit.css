@@ -7,6 +7,15 @@
   font-weight: 500;
   src: url('/fonts/Roboto-Medium.ttf');
 }
+/* For the map's attribution in the page around the phone, which has none of the app's fonts. */
+@font-face {
+  font-family: Roboto-Medium;
+  src: url('/fonts/Roboto-Medium.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('/fonts/MaterialDesignIcons.ttf');
+}
 
 body:has(.head-unit) #system-bars {
   display: none;
@@ -19,8 +28,8 @@ section:has(.head-unit) {
 }
 
 .head-unit {
-  --panel: light-dark(#ffffff, #232b36);
-  --detail: light-dark(#4a5563, #aab4c2);
+  --panel: light-dark(#ffffff, #323b47);
+  --detail: light-dark(#4a5563, #c4cfde);
   --shadow: 0 2px 10px light-dark(#0003, #0008);
   position: relative;
   overflow: hidden;
@@ -165,8 +174,9 @@ section:has(.head-unit) {
   .alert-actions .text-button {
     flex: auto;
     padding: 0 12px;
-    background: light-dark(#d6e3ff, #234777);
+    background: light-dark(#d6e3ff, #a8c8ff);
     box-shadow: none;
+    color: #06305f;
     line-height: 48px;
   }
 

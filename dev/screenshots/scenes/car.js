@@ -49,6 +49,11 @@ function failMapInitialization(services) {
   services.map.initialize = () => Promise.reject(new Error('Simulated Mapbox failure'))
 }
 
+function openMissingMapsApp({ services, tap }) {
+  services.car.headUnit.updateState({ hasMapsApp: false })
+  return tap('car.actions.openInMaps')
+}
+
 export const scenes = [
   { name: 'map' },
   { name: 'guidance', ...guideTo(VEHICLE_ID) },
@@ -73,6 +78,7 @@ export const scenes = [
     alertKey: 'car.alerts.arrived.title'
   },
   { name: 'caughtUp', ...guideTo(VEHICLE_ID), act: driveTo(VEHICLE_ID), alertKey: 'car.alerts.caughtUp.description' },
+  { name: 'mapsRefused', ...guideTo(VEHICLE_ID), act: openMissingMapsApp, alertKey: 'car.alerts.mapsFailed.title' },
   { name: 'mapFailure', configure: failMapInitialization },
   { name: 'panMode', taps: ['pan', 'zoomOut'] },
   { name: 'nearby', taps: ['car.actions.nearby'] },
@@ -95,6 +101,13 @@ export const scenes = [
   { name: 'noFix', position: null, ...guideTo(VEHICLE_ID), alertKey: 'car.status.noFix.description' },
   { name: 'offline', act: ({ disconnectNetwork }) => disconnectNetwork(), alertKey: 'car.status.offline.description' },
   { name: 'beaconSent', profile: MANUAL_PROFILE, taps: ['sendBeacon'], alertKey: 'car.alerts.beaconSent.title' },
+  {
+    name: 'beaconLocating',
+    profile: MANUAL_PROFILE,
+    position: null,
+    taps: ['sendBeacon'],
+    alertKey: 'car.alerts.beaconLocating.title'
+  },
   { name: 'beaconRefused', taps: ['sendBeacon'], alertKey: 'car.reasons.noCallsign' },
   {
     name: 'beaconFirst',
@@ -107,6 +120,12 @@ export const scenes = [
     profile: { ...MANUAL_PROFILE, privacyZone: { ...HOME_POSITION, radiusM: 500 } },
     taps: ['sendBeacon'],
     alertKey: 'car.alerts.confirmPrivacyZone.title'
+  },
+  {
+    name: 'autoBeaconFirst',
+    profile: OPERATOR_PROFILE,
+    taps: ['autoBeaconOff'],
+    alertKey: 'car.alerts.confirmAutoBeacon.title'
   },
   { name: 'autoBeacon', profile: MANUAL_PROFILE, taps: ['autoBeaconOff'], alertKey: 'car.alerts.autoBeaconOn.title' }
 ].map(defineScene)

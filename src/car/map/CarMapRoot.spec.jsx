@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native'
 
-import { buildVehicle, startTestCar, waitForCar } from '../../../test/support/car'
+import { buildVehicle, getPositionNorthOfCar, startTestCar, waitForCar } from '../../../test/support/car'
 import { createTestMap } from '../../../test/support/createTestMap'
 import { startGuidance } from '../../store/car'
 import { updateProfile } from '../../store/profile'
@@ -85,6 +85,15 @@ describe('camera', () => {
 
     expect(getProps('Camera').centerCoordinate).toEqual([11.25, expect.closeTo(48.5225, 3)])
     expect(getProps('Camera').zoomLevel).toBe(11.5)
+  })
+
+  it('stays zoomed in after an arrival', async () => {
+    const { store, driveTo } = await renderCarMap({ stations: [buildVehicle('Q2DEF-9', 5000, { speedKmh: 0 })] })
+    await applyChange(() => store.dispatch(startGuidance('Q2DEF-9')))
+
+    await applyChange(() => driveTo(getPositionNorthOfCar(4920)))
+
+    expect(getProps('Camera').zoomLevel).toBe(15)
   })
 
   it('stays where the driver has panned it', async () => {

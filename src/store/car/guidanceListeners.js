@@ -5,7 +5,8 @@ import { isStationMoving } from '../../tools/isStationMoving'
 import { scheduleDeadline, watchSelector } from '../effects'
 import { selectUserPosition } from '../location'
 import { selectIsTargetStale, selectTarget, selectTargetStaleAt } from './carSelectors'
-import { selectGuidance, showCarAlert, stopGuidance, updateGuidance } from './carSlice'
+import { overrideCarCamera, selectGuidance, showCarAlert, stopGuidance, updateGuidance } from './carSlice'
+import { selectCarCamera } from './selectCarCamera'
 
 const REROUTE_DISTANCE_M = 200
 const ARRIVAL_DISTANCE_M = 100
@@ -34,6 +35,8 @@ const endGuidance = (kind, target) => dispatch => {
 const announceArrival = target => (dispatch, getState) => {
   const isUnderWay = isStationMoving(target) && Date.now() < selectTargetStaleAt(getState())
   if (!isUnderWay) {
+    // Without a route the camera would zoom out, while the driver still looks for the station.
+    dispatch(overrideCarCamera({ zoom: selectCarCamera(getState()).zoom }))
     dispatch(endGuidance('arrived', target))
   } else if (!selectGuidance(getState()).hasArrived) {
     dispatch(updateGuidance({ hasArrived: true }))
