@@ -1,7 +1,5 @@
 // Bounds are `{ west, south, east, north }` in degrees. `west` exceeds `east` across the antimeridian.
-import { RADIANS_PER_DEGREE, wrapDegrees } from './geodesy'
-
-const KM_PER_DEGREE = 111.195
+import { METERS_PER_LAT_DEGREE, RADIANS_PER_DEGREE, wrapDegrees } from './geodesy'
 
 function getEastwardOffsetDeg(west, lon) {
   return lon >= west ? lon - west : lon - west + 360
@@ -33,7 +31,7 @@ function addMargins(bounds, { latMarginDeg, lonMarginDeg }) {
 
 /** Returns bounds that contain every position within `marginKm` of `bounds`. */
 export function expandBounds(bounds, marginKm) {
-  const latMarginDeg = marginKm / KM_PER_DEGREE
+  const latMarginDeg = (marginKm * 1000) / METERS_PER_LAT_DEGREE
   const highestLat = Math.max(bounds.north, -bounds.south)
   const reachesPole = highestLat + latMarginDeg >= 90
   const lonMarginSine = Math.sin(latMarginDeg * RADIANS_PER_DEGREE) / Math.cos(highestLat * RADIANS_PER_DEGREE)

@@ -1,5 +1,6 @@
 const EARTH_RADIUS_M = 6_371_008.8
 export const RADIANS_PER_DEGREE = Math.PI / 180
+export const METERS_PER_LAT_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 /** Wraps a longitude, or a difference of two angles, into the range from -180 to 180 degrees. */
 export function wrapDegrees(angleDeg) {

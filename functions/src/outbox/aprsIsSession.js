@@ -1,4 +1,5 @@
 import { createLineDecoder, encodeLogin, parseLoginResponse } from '@widepath/aprs'
+import { createCodedError } from '@widepath/domain'
 import { connect } from 'node:net'
 import { finished } from 'node:stream/promises'
 
@@ -34,7 +35,7 @@ export async function openAprsIsSession({ host, port }, login) {
   const { isVerified } = await waitForLoginResponse(socket, closed)
   if (!isVerified) {
     socket.destroy()
-    throw Object.assign(new Error(`APRS-IS did not verify the login of ${login.stationId}`), { code: 'loginRefused' })
+    throw createCodedError('loginRefused', `APRS-IS did not verify the login of ${login.stationId}`)
   }
 
   return {

@@ -1,3 +1,5 @@
+import { createSerialQueue } from '@widepath/domain'
+
 import { i18n } from '../../i18n'
 import { watchSelector } from '../effects'
 import { selectHasLocationPermission, selectHasPermission } from '../permissions'
@@ -31,14 +33,12 @@ function updateService({ consumers, hasLocationPermission, language }, backgroun
 }
 
 export function registerBackgroundListeners(startListening) {
-  let updateQueue = Promise.resolve()
+  const enqueueUpdate = createSerialQueue()
 
   watchSelector(startListening, selectServiceInputs, (inputs, { dispatch, extra: { background } }) => {
-    updateQueue = updateQueue
-      .then(() => updateService(inputs, background))
-      .then(
-        () => dispatch(setHasBackgroundFailure(false)),
-        () => dispatch(setHasBackgroundFailure(true))
-      )
+    enqueueUpdate(() => updateService(inputs, background)).then(
+      () => dispatch(setHasBackgroundFailure(false)),
+      () => dispatch(setHasBackgroundFailure(true))
+    )
   })
 }

@@ -1,4 +1,5 @@
 import { encodeAx25Frame, encodeKissFrame } from '@widepath/aprs'
+import { createCodedError } from '@widepath/domain'
 
 import { getServerNow } from '../../connection'
 import { logPacket, reportWriteFailure, reportWriteSuccess, selectIsTncConnected, selectTncKind } from '../tncSlice'
@@ -13,7 +14,7 @@ export const transmitLine =
   line =>
   async (dispatch, getState, { tnc }) => {
     const state = getState()
-    if (!selectIsTncConnected(state)) throw Object.assign(new Error('No TNC is connected'), { code: 'linkLost' })
+    if (!selectIsTncConnected(state)) throw createCodedError('linkLost', 'No TNC is connected')
 
     const frame = encodeKissFrame(encodeAx25Frame(line))
     const prefix = state.tnc.hasInterruptedWrite ? KISS_ABORT_SEQUENCE : []
