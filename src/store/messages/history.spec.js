@@ -31,6 +31,11 @@ async function startWithQueuedMessages(texts) {
   return app
 }
 
+function failWritesToKey(storage, failingKey) {
+  const { setItem } = storage
+  storage.setItem = (key, value) => (key === failingKey ? Promise.reject(new Error('disk full')) : setItem(key, value))
+}
+
 describe('stored history', () => {
   it('restores 10,000 messages in order', async () => {
     const { store } = await restartApp(await startWithMessages(10_000))
@@ -62,9 +67,7 @@ describe('stored history', () => {
 
   it('reads a message from the server again if its chunk could not be written', async () => {
     const app = await startOperatorStore()
-    const { storage } = app.services
-    const { setItem } = storage
-    storage.setItem = (key, value) => (key === 'messages:0' ? Promise.reject(new Error('full')) : setItem(key, value))
+    failWritesToKey(app.services.storage, 'messages:0')
     addInboxMessage(app.services)
     await runDueWork()
 
