@@ -1,7 +1,7 @@
 import SYMBOL_DEFINITIONS from './symbolDefinitions.json'
 import { SYMBOL_IMAGES } from './symbolImages'
 import { COURSE_ARROW_IMAGE_KEY, getSymbol, SELECTABLE_SYMBOLS } from './symbols'
-import english from '../../i18n/locales/en/symbols.json'
+import english from '../../i18n/locales/en.json'
 
 const SYMBOL_CODES = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index))
 const SYMBOL_TABLES = [...'/\\0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ']
