@@ -18,13 +18,20 @@ import { StationScreen } from '../screens/StationScreen/StationScreen'
 import { SymbolPickerScreen } from '../screens/SymbolPickerScreen/SymbolPickerScreen'
 import { TrackScreen } from '../screens/TrackScreen/TrackScreen'
 import { selectHasCompletedOnboarding } from '../store/settings'
+import { useIsMotionReduced } from '../ui'
 
 const Stack = createNativeStackNavigator()
 
 export function RootNavigator() {
   const hasCompletedOnboarding = useSelector(selectHasCompletedOnboarding)
+  const screenOptions = {
+    headerShown: false,
+    animation: useIsMotionReduced() ? 'fade' : 'default',
+    // From iOS 26 a rightward drag anywhere would pop the screen, including one across a chart.
+    fullScreenGestureEnabled: false
+  }
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {hasCompletedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

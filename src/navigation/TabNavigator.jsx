@@ -9,6 +9,7 @@ import { MessagesScreen } from '../screens/MessagesScreen/MessagesScreen'
 import { ProfileScreen } from '../screens/ProfileScreen/ProfileScreen'
 import { TracksScreen } from '../screens/TracksScreen/TracksScreen'
 import { selectUnreadCount } from '../store/messages'
+import { selectIsRecording } from '../store/tracks'
 
 const Tab = createBottomTabNavigator()
 
@@ -17,6 +18,7 @@ const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />
 export function TabNavigator() {
   const { t } = useTranslation()
   const unreadCount = useSelector(selectUnreadCount)
+  const isRecording = useSelector(selectIsRecording)
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), icon: 'map' }} />
@@ -33,7 +35,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Tracks"
         component={TracksScreen}
-        options={{ title: t('tabs.tracks'), icon: 'map-marker-path' }}
+        options={{ title: t('tabs.tracks'), icon: 'map-marker-path', isRecording }}
       />
       <Tab.Screen
         name="Profile"

@@ -20,6 +20,8 @@ export const TEXT_VARIANTS = {
   secondary: defineVariant('regular', 14, 20),
   label: defineVariant('medium', 13, 18),
   caption: defineVariant('regular', 12, 16),
+  // No line height, because iOS does not reduce it together with the font under adjustsFontSizeToFit.
+  tab: defineVariant('medium', 12),
   callsign: defineVariant('monoBold', 16, 22),
   callsignSmall: defineVariant('monoBold', 13, 18),
   callsignLarge: defineVariant('monoBold', 22, 28),

@@ -1,20 +1,22 @@
-import { Keyboard, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Pressable, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useStyles, useTheme } from '../styles'
+import { useStyles } from '../styles'
 import { useIsMotionReduced } from './hooks/useIsMotionReduced'
 
 const ANIMATION_DURATION_MS = 220
+const HANDLE_HIT_SLOP_PT = 22
 
 /**
- * A sheet that a downward swipe, Android's back button or a tap on the backdrop dismisses.
+ * A sheet that a downward swipe, Android's back button or a tap on its handle or backdrop dismisses.
  * Without `hasBackdrop`, the screen above the sheet stays interactive.
  */
 export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout, children }) {
   const styles = useStyles(createStyles)
-  const { colors } = useTheme()
+  const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const { width, height } = useSafeAreaFrame()
   // react-native-modal treats a duration of 0 as unset.
@@ -25,27 +27,34 @@ export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout
         isVisible={isVisible}
         coverScreen={false}
         hasBackdrop={hasBackdrop}
-        backdropColor={colors.backdrop}
+        customBackdrop={<Pressable aria-hidden style={styles.backdrop} onPress={onDismiss} />}
         backdropOpacity={1}
         deviceWidth={width}
         deviceHeight={height}
         animationInTiming={durationMs}
         animationOutTiming={durationMs}
+        backdropTransitionInTiming={durationMs}
+        backdropTransitionOutTiming={durationMs}
         swipeDirection="down"
         propagateSwipe
         onModalWillShow={() => Keyboard.dismiss()}
         onSwipeComplete={onDismiss}
-        onBackdropPress={onDismiss}
         onBackButtonPress={onDismiss}
         style={styles.container}
       >
         <View
-          aria-modal
+          accessibilityViewIsModal={hasBackdrop}
           onAccessibilityEscape={onDismiss}
           onLayout={onLayout}
           style={[styles.sheet, { paddingBottom: bottom }]}
         >
-          <View style={styles.handle} />
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            hitSlop={HANDLE_HIT_SLOP_PT}
+            style={styles.handle}
+            onPress={onDismiss}
+          />
           {children}
         </View>
       </Modal>
@@ -55,6 +64,7 @@ export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout
 
 const createStyles = ({ colors, space, sizes, floatingShadow }) => ({
   container: { alignItems: 'center', justifyContent: 'flex-end', margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     width: '100%',
     maxWidth: space * 65,

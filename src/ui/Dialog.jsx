@@ -8,13 +8,18 @@ import { Button } from './Button'
 import { Text } from './Text'
 
 const MAX_HEIGHT_FRACTION = 0.85
+const MAX_WIDTH_FRACTION = 0.88
+const MAX_WIDTH_PT = 440
 
 /** A modal dialog that stays above the keyboard. Each of `actions` is the props of a text Button. */
 export function Dialog({ isVisible, title, description, actions, onDismiss, children }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
-  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_FRACTION
+  const windowSize = useWindowDimensions()
+  const maxHeight = (windowSize.height - keyboardHeight) * MAX_HEIGHT_FRACTION
+  // On iOS, Paper applies `width` and `maxWidth` to different views.
+  const width = Math.min(windowSize.width * MAX_WIDTH_FRACTION, MAX_WIDTH_PT)
   return (
     <Portal>
       <Modal
@@ -22,7 +27,7 @@ export function Dialog({ isVisible, title, description, actions, onDismiss, chil
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         style={[styles.container, { paddingBottom: keyboardHeight }]}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width }]}
       >
         <View style={{ maxHeight }}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -44,8 +49,8 @@ export function Dialog({ isVisible, title, description, actions, onDismiss, chil
 }
 
 const createStyles = ({ colors, space, sizes }) => ({
-  container: { alignItems: 'center', paddingHorizontal: space * 3 },
-  dialog: { width: '100%', maxWidth: space * 55, borderRadius: sizes.sheetRadius, backgroundColor: colors.surface },
+  container: { alignItems: 'center' },
+  dialog: { borderRadius: sizes.sheetRadius, backgroundColor: colors.surface },
   content: { gap: space * 2, padding: space * 3, paddingBottom: space },
   button: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: space * 1.5 }

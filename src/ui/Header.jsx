@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStyles } from '../styles'
 import { Callsign } from './Callsign'
 import { FocusedStatusBar } from './FocusedStatusBar'
+import { useSizeClass } from './hooks/useSizeClass'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -17,18 +18,22 @@ export function Header({ title, stationId, subtitle, actions = [], hasBackButton
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { top, left, right } = useSafeAreaInsets()
+  const { isNarrow, isShort } = useSizeClass()
+  // Without a back button, a title has room at any width.
+  const isCompact = isNarrow && hasBackButton
+  const titleStyle = isCompact && styles.compactTitle
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <FocusedStatusBar hasDarkBackground />
-      <View style={styles.bar}>
+      <View style={[styles.bar, isShort && styles.shortBar]}>
         {hasBackButton && (
           <IconButton icon="arrow-left" color="onHeader" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
-        <View style={styles.titles}>
+        <View style={[styles.titles, isCompact && styles.compactTitles]}>
           {stationId ? (
-            <Callsign stationId={stationId} variant="callsignLarge" {...TITLE_PROPS} />
+            <Callsign stationId={stationId} variant="callsignLarge" style={titleStyle} {...TITLE_PROPS} />
           ) : (
-            <Text variant="title" numberOfLines={2} {...TITLE_PROPS}>
+            <Text variant="title" numberOfLines={2} style={titleStyle} {...TITLE_PROPS}>
               {title}
             </Text>
           )}
@@ -46,8 +51,11 @@ export function Header({ title, stationId, subtitle, actions = [], hasBackButton
   )
 }
 
-const createStyles = ({ colors, space }) => ({
+const createStyles = ({ colors, space, sizes }) => ({
   header: { backgroundColor: colors.header },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: space * 7.5, padding: space / 2 },
-  titles: { flex: 1, paddingLeft: space * 1.5 }
+  shortBar: { minHeight: sizes.touchTarget, paddingVertical: 0 },
+  titles: { flex: 1, paddingLeft: space * 1.5 },
+  compactTitles: { paddingLeft: 0 },
+  compactTitle: { fontSize: 17, lineHeight: 22 }
 })

@@ -9,8 +9,18 @@ import { Touchable } from './Touchable'
  * A row with an `icon` or a `leading` element, a `title` (string or element), a `description` and a `trailing` element.
  * A pressable row ends in a chevron unless `trailing` is given; pass null for nothing.
  */
-export function ListRow({ icon, leading, title, description, trailing, onPress, ...touchableProps }) {
+export function ListRow({
+  icon,
+  leading,
+  title,
+  description,
+  trailing,
+  hasDivider = false,
+  onPress,
+  ...touchableProps
+}) {
   const styles = useStyles(createStyles)
+  const rowStyle = [styles.row, hasDivider && styles.dividedRow]
   const content = (
     <>
       {icon ? <Icon name={icon} /> : leading}
@@ -25,15 +35,15 @@ export function ListRow({ icon, leading, title, description, trailing, onPress, 
       {onPress && trailing === undefined ? <Icon name="chevron-right" /> : trailing}
     </>
   )
-  if (!onPress) return <View style={styles.row}>{content}</View>
+  if (!onPress) return <View style={rowStyle}>{content}</View>
   return (
-    <Touchable style={styles.row} onPress={onPress} {...touchableProps}>
+    <Touchable style={rowStyle} onPress={onPress} {...touchableProps}>
       {content}
     </Touchable>
   )
 }
 
-const createStyles = ({ space, sizes }) => ({
+const createStyles = ({ colors, space, sizes }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -42,5 +52,6 @@ const createStyles = ({ space, sizes }) => ({
     paddingHorizontal: sizes.margin,
     paddingVertical: space
   },
+  dividedRow: { borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
   texts: { flex: 1 }
 })

@@ -1,13 +1,19 @@
 import { View } from 'react-native'
 
 import { useStyles } from '../styles'
+import { useSizeClass } from './hooks/useSizeClass'
 import { Text } from './Text'
 
 /** A labelled figure. `value` and `unit` are the strings that the formatter `getMeasurement` returns. */
-export function Measurement({ label, value, unit }) {
+export function Measurement({ label, value, unit, isWide = false }) {
   const styles = useStyles(createStyles)
+  const { hasLargeText } = useSizeClass()
   return (
-    <View accessible aria-label={[label, value, unit].filter(Boolean).join(' ')} style={styles.measurement}>
+    <View
+      accessible
+      aria-label={[label, value, unit].filter(Boolean).join(' ')}
+      style={[styles.cell, (isWide || hasLargeText) && styles.wideCell]}
+    >
       <Text variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
@@ -29,6 +35,8 @@ export function MeasurementGrid({ style, children }) {
 
 const createStyles = ({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space * 1.5 },
-  measurement: { minWidth: '33%', maxWidth: '100%', paddingRight: space },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: space / 2 }
+  // Below a third and a half, so that one wider cell does not wrap its row.
+  cell: { minWidth: '31%', maxWidth: '100%', paddingRight: space * 1.25 },
+  wideCell: { minWidth: '46%', paddingRight: space * 2.5 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space / 2 }
 })

@@ -5,7 +5,7 @@ import { selectOwnStationId } from '../../store/profile'
 import { selectStationById } from '../../store/stations'
 import { useUserPosition } from '../../ui'
 import { ICON_BY_SERVICE_ID, isServiceId } from '../../ui/messages'
-import { useNearbyStationIds } from '../ListsScreen/useNearbyStationIds'
+import { useNearbyStationIds } from '../../ui/stations'
 
 const MAX_RECENT_COUNT = 3
 const MAX_NEARBY_COUNT = 4

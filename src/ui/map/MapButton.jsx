@@ -13,11 +13,9 @@ export function MapButton({ isActive = false, style, ...iconButtonProps }) {
   )
 }
 
-const createStyles = ({ dark, colors, space, floatingShadow }) => ({
+const createStyles = ({ colors, space, floatingShadow }) => ({
   button: {
     borderRadius: space * 1.75,
-    borderWidth: dark ? 1 : 0,
-    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
     boxShadow: floatingShadow
   },

@@ -8,7 +8,7 @@ import { TabList } from './TabList'
 import { selectNearbyLoadStatus } from '../../../store/stations'
 import { Chip, OptionSheet, useFormatters, useUserPosition } from '../../../ui'
 import { useNearbyRadiusOptions } from '../../../ui/settings'
-import { useNearbyStationIds } from '../useNearbyStationIds'
+import { useNearbyStationIds } from '../../../ui/stations'
 
 export function NearbyTab() {
   const { t } = useTranslation()

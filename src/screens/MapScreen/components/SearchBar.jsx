@@ -25,13 +25,11 @@ export function SearchBar() {
   )
 }
 
-const createStyles = ({ dark, colors, space, floatingShadow }) => ({
+const createStyles = ({ colors, space, floatingShadow }) => ({
   bar: {
     flexDirection: 'row',
     paddingRight: space * 1.25,
     borderRadius: space * 3.25,
-    borderWidth: dark ? 1 : 0,
-    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
     boxShadow: floatingShadow
   },

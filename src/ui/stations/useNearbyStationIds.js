@@ -3,13 +3,13 @@ import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { acquireNearby, releaseNearby, selectNearbyStationIds } from '../../store/stations'
-import { useVisibleEffect } from '../../ui'
+import { useVisibleEffect } from '../hooks/useVisibleEffect'
 
 const isUnchangedOrSkipped = (previousIds, nextIds) => nextIds === null || nextIds === previousIds
 
 /**
- * Keeps the nearby stations live while the tab is visible, and returns their ids. The tab stays mounted behind the map,
- * where it retains its last result instead of sorting every update.
+ * Keeps the nearby stations live while the screen is visible, and returns their ids. An unfocused screen retains its
+ * last result instead of sorting on every update.
  */
 export function useNearbyStationIds() {
   const dispatch = useDispatch()

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native'
+
+const MIN_REGULAR_WIDTH_PT = 360
+const MIN_REGULAR_HEIGHT_PT = 480
+const MAX_REGULAR_FONT_SCALE = 1.25
+
+/** `isNarrow` is set on the smallest phones, and `isShort` on a phone in landscape. */
+export function useSizeClass() {
+  const { width, height, fontScale } = useWindowDimensions()
+  return {
+    isNarrow: width < MIN_REGULAR_WIDTH_PT,
+    isShort: height < MIN_REGULAR_HEIGHT_PT && width > height,
+    hasLargeText: fontScale > MAX_REGULAR_FONT_SCALE
+  }
+}
