@@ -6,31 +6,31 @@ import { Text } from './Text'
 import { COLORS_BY_TONE } from './tones'
 import { Touchable } from './Touchable'
 
-/** An inline status message. With `actionLabel` and `onPress`, the whole banner is a button. */
-export function Banner({ icon, message, tone = 'info', actionLabel, style, ...containerProps }) {
+/** An inline status message. With an `action`, `{ label, onPress }`, the whole banner is a button. */
+export function Banner({ icon, message, tone = 'info', action, style }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const { background, foreground } = COLORS_BY_TONE[tone]
-  const Container = containerProps.onPress ? Touchable : View
+  const Container = action ? Touchable : View
   return (
     <Container
       accessible
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
-      {...containerProps}
+      onPress={action?.onPress}
     >
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.texts}>
         <Text variant="secondary" color={foreground}>
           {message}
         </Text>
-        {Boolean(actionLabel) && (
+        {action && (
           <Text variant="button" color={foreground}>
-            {actionLabel}
+            {action.label}
           </Text>
         )}
       </View>
-      {containerProps.onPress && <Icon name="chevron-right" color={foreground} />}
+      {action && <Icon name="chevron-right" color={foreground} />}
     </Container>
   )
 }

@@ -2,12 +2,13 @@ import { ScrollView, View } from 'react-native'
 
 import { useStyles } from '../styles'
 import { BottomSheet } from './BottomSheet'
+import { Callsign } from './Callsign'
 import { ListRow } from './ListRow'
 import { RadioRow } from './RadioRow'
 import { Text } from './Text'
 
-/** A sheet with a title above scrolling content. */
-export function MenuSheet({ title, children, ...sheetProps }) {
+/** A sheet with scrolling content under a `title`, or under the callsign `stationId`. */
+export function MenuSheet({ title, stationId, children, ...sheetProps }) {
   const styles = useStyles(createStyles)
   return (
     <BottomSheet {...sheetProps}>
@@ -15,6 +16,9 @@ export function MenuSheet({ title, children, ...sheetProps }) {
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
+      )}
+      {Boolean(stationId) && (
+        <Callsign role="heading" stationId={stationId} variant="callsignLarge" style={styles.title} />
       )}
       <ScrollView>
         {/* A touch that reaches react-native-modal's pan responder blocks native scrolling. */}

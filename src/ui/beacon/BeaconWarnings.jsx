@@ -29,8 +29,7 @@ export function BeaconWarnings() {
           tone="warning"
           icon="cellphone-lock"
           message={t('beacon.backgroundIssues.noPermission')}
-          actionLabel={backgroundAction.label}
-          onPress={backgroundAction.onPress}
+          action={backgroundAction}
         />
       )}
       {backgroundIssue === 'serviceRefused' && (

@@ -23,8 +23,7 @@ export function PremiumBanner({ reason, style }) {
     <Banner
       icon={ICONS_BY_REASON[reason]}
       message={t(`premium.banners.${reason}`, FREE_PLAN_LIMITS)}
-      actionLabel={t('premium.banners.action')}
-      onPress={() => dispatch(openPaywall({ reason }))}
+      action={{ label: t('premium.banners.action'), onPress: () => dispatch(openPaywall({ reason })) }}
       style={style}
     />
   )

@@ -18,8 +18,7 @@ export function FeedBanner({ hasFailed = false, offlineMessage, failureMessage, 
       icon="alert-circle-outline"
       tone="error"
       message={failureMessage}
-      actionLabel={t('common.retry')}
-      onPress={onRetry}
+      action={{ label: t('common.retry'), onPress: onRetry }}
       style={styles.banner}
     />
   )

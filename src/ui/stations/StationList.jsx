@@ -2,9 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useCallback } from 'react'
 
 import { StationRow } from './StationRow'
-
-// By default FlashList scrolls along with the first visible row when the order changes.
-export const FIXED_SCROLL_OFFSET = { disabled: true }
+import { FIXED_SCROLL_OFFSET } from '../fixedScrollOffset'
 
 const getKey = stationId => stationId
 

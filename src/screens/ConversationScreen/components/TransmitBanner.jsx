@@ -31,6 +31,5 @@ export function TransmitBanner({ style }) {
   if (!limitation) return null
 
   const { icon, tone, messageKey, reason } = limitation
-  const actionProps = reason ? { actionLabel: action.label, onPress: action.onPress } : {}
-  return <Banner icon={icon} tone={tone} message={t(messageKey)} style={style} {...actionProps} />
+  return <Banner icon={icon} tone={tone} message={t(messageKey)} action={reason ? action : null} style={style} />
 }

@@ -22,21 +22,18 @@ export function MapStatus() {
       icon: 'alert-circle-outline',
       tone: 'error',
       message: t('map.status.failed'),
-      actionLabel: t('common.retry'),
-      onPress: () => dispatch(retryFeed())
+      action: { label: t('common.retry'), onPress: () => dispatch(retryFeed()) }
     },
     offlineEmpty: { icon: 'cloud-off-outline', message: t('map.status.offlineEmpty') },
     noFollows: {
       icon: 'star-outline',
       message: t('map.status.noFollows'),
-      actionLabel: t('map.filter.clear'),
-      onPress: () => dispatch(setMapFilter('all'))
+      action: { label: t('map.filter.clear'), onPress: () => dispatch(setMapFilter('all')) }
     },
     empty: {
       icon: 'radar',
       message: t(`map.status.empty.${filter}`),
-      actionLabel: t('map.status.zoomOut'),
-      onPress: () => dispatch(zoomMapOut())
+      action: { label: t('map.status.zoomOut'), onPress: () => dispatch(zoomMapOut()) }
     }
   }
   return <Banner style={styles.banner} {...bannerPropsByStatus[status]} />

@@ -20,8 +20,7 @@ export function InboxBanner() {
       <Banner
         icon="account-circle-outline"
         message={t('messages.list.noCallsignBanner')}
-        actionLabel={t('messages.actions.openProfile')}
-        onPress={() => navigation.navigate('Profile')}
+        action={{ label: t('messages.actions.openProfile'), onPress: () => navigation.navigate('Profile') }}
         style={styles.banner}
       />
     )

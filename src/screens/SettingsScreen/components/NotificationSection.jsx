@@ -25,8 +25,7 @@ export function NotificationSection() {
           icon="bell-off-outline"
           tone="neutral"
           message={t('settings.notificationsNotAllowed')}
-          actionLabel={action.label}
-          onPress={action.onPress}
+          action={action}
           style={styles.banner}
         />
       )}

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { PacketListFooter } from './PacketListFooter'
 import { PacketRow } from './PacketRow'
 import { loadOlderPackets, selectPackets } from '../../../store/history'
-import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
+import { FIXED_SCROLL_OFFSET } from '../../../ui'
 
 const getKey = packet => `${packet.source}:${packet.id}`
 const renderItem = ({ item }) => <PacketRow packet={item} />

@@ -22,5 +22,5 @@ export function StationMenu({ stationId, ...sheetProps }) {
       onPress: () => dispatch(copyText(latestPacket.raw))
     }
   ]
-  return <ActionSheet actions={actions.filter(Boolean)} {...sheetProps} />
+  return <ActionSheet stationId={stationId} actions={actions.filter(Boolean)} {...sheetProps} />
 }

@@ -41,8 +41,7 @@ export function TrackDetails({ track }) {
             icon="file-alert-outline"
             tone="warning"
             message={t('tracks.unreadable.partly')}
-            actionLabel={t('common.retry')}
-            onPress={reloadOutline}
+            action={{ label: t('common.retry'), onPress: reloadOutline }}
           />
         )}
         <TrackFigures track={track} />

@@ -16,13 +16,5 @@ export function GpsBanner() {
     approximate: { label: t('permissions.openSettings'), onPress: () => permissions.openSettings() }
   }
   const action = actionByStatus[status]
-  return (
-    <Banner
-      icon={icon}
-      tone={tone}
-      message={t(`tracks.gps.${status}.description`)}
-      actionLabel={action?.label}
-      onPress={action?.onPress}
-    />
-  )
+  return <Banner icon={icon} tone={tone} message={t(`tracks.gps.${status}.description`)} action={action} />
 }

@@ -22,8 +22,7 @@ export function ListHeader() {
               icon="file-alert-outline"
               tone="error"
               message={t('tracks.loadFailed.banner')}
-              actionLabel={t('common.retry')}
-              onPress={() => dispatch(loadTracks())}
+              action={{ label: t('common.retry'), onPress: () => dispatch(loadTracks()) }}
             />
           )}
         </Section>

@@ -14,8 +14,7 @@ export function RecoveryBanner({ isPaused, interruptedAt }) {
       icon="backup-restore"
       tone="success"
       message={t(messageKey, { time: formatTime(interruptedAt) })}
-      actionLabel={t('tracks.recovery.dismiss')}
-      onPress={() => dispatch(dismissRecovery())}
+      action={{ label: t('tracks.recovery.dismiss'), onPress: () => dispatch(dismissRecovery()) }}
     />
   )
 }

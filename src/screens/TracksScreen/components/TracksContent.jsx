@@ -7,8 +7,7 @@ import { NoTracks } from './NoTracks'
 import { PlanUsage } from './PlanUsage'
 import { TrackRow } from './TrackRow'
 import { selectHasRecording, selectTrackIds, selectTracksLoadStatus } from '../../../store/tracks'
-import { SkeletonList } from '../../../ui'
-import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
+import { SkeletonList , FIXED_SCROLL_OFFSET } from '../../../ui'
 
 const getKey = trackId => trackId
 const renderRow = ({ item }) => <TrackRow trackId={item} />
