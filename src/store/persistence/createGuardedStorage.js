@@ -1,3 +1,5 @@
+import { createWriteQueue } from './createWriteQueue'
+
 export const STORAGE_FORMAT_VERSION = 1
 
 /**
@@ -7,46 +9,27 @@ export const STORAGE_FORMAT_VERSION = 1
  */
 export function createGuardedStorage(storage, { onReadFailure, onWriteResult }) {
   const unreadableKeys = new Set()
-  const pendingValueByKey = new Map()
-  let writeQueue = Promise.resolve()
-
-  async function writePendingValues() {
-    let hasFailed = false
-    for (const [key, value] of [...pendingValueByKey]) {
-      if (unreadableKeys.has(key)) continue
-      try {
-        await (value === null ? storage.removeItem(key) : storage.setItem(key, value))
-        if (pendingValueByKey.get(key) === value) pendingValueByKey.delete(key)
-      } catch {
-        hasFailed = true
-      }
-    }
-    onWriteResult({ hasFailed })
-  }
-
-  function flushWrites() {
-    writeQueue = writeQueue.then(writePendingValues)
-    return writeQueue
-  }
+  const { enqueueWrite, flushWrites, pendingWriteByKey } = createWriteQueue(storage, {
+    isWritable: key => !unreadableKeys.has(key),
+    onWriteResult
+  })
 
   async function getItem(key) {
-    return pendingValueByKey.has(key) ? pendingValueByKey.get(key) : storage.getItem(key)
-  }
-
-  function setItem(key, value) {
-    pendingValueByKey.set(key, value)
-    return flushWrites()
+    return pendingWriteByKey.has(key) ? pendingWriteByKey.get(key).value : storage.getItem(key)
   }
 
   function removeItem(key) {
     unreadableKeys.delete(key)
-    return setItem(key, null)
+    return enqueueWrite(key, null)
   }
 
   /** Resolves with the result of `readValue`, or with undefined after write-protecting `key` if it throws. */
   async function guardRead(key, readValue) {
     try {
-      return await readValue()
+      const value = await readValue()
+      // The value of a pending write comes from memory, so it does not show that the stored one is readable again.
+      if (!pendingWriteByKey.has(key)) unreadableKeys.delete(key)
+      return value
     } catch {
       unreadableKeys.add(key)
       onReadFailure(key)
@@ -66,25 +49,25 @@ export function createGuardedStorage(storage, { onReadFailure, onWriteResult }) 
   }
 
   function writeRecord(key, data) {
-    return setItem(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, data }))
+    return enqueueWrite(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, data }))
   }
 
   async function listKeys(prefix) {
-    await writeQueue
-    const keys = new Set([...(await storage.getAllKeys()), ...pendingValueByKey.keys()])
-    return [...keys].filter(key => key.startsWith(prefix) && pendingValueByKey.get(key) !== null)
+    await flushWrites()
+    const keys = new Set([...(await storage.getAllKeys()), ...pendingWriteByKey.keys()])
+    return [...keys].filter(key => key.startsWith(prefix) && pendingWriteByKey.get(key)?.value !== null)
   }
 
   /** Replaces each unreadable value with the value held back since, or removes it. */
   function discardUnreadableKeys() {
-    for (const key of unreadableKeys) pendingValueByKey.set(key, pendingValueByKey.get(key) ?? null)
+    for (const key of unreadableKeys) enqueueWrite(key, pendingWriteByKey.get(key)?.value ?? null)
     unreadableKeys.clear()
     return flushWrites()
   }
 
   return {
     getItem,
-    setItem,
+    setItem: enqueueWrite,
     removeItem,
     guardRead,
     readRecord,

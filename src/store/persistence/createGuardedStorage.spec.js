@@ -51,6 +51,38 @@ describe('createGuardedStorage', () => {
     expect(await guardedStorage.readRecord('points:0')).toEqual([1, 2])
   })
 
+  it('keeps the order of writes when a key is set again during its own write', async () => {
+    const { storage, guardedStorage } = createStorages()
+    const setItem = jest.spyOn(storage, 'setItem')
+
+    guardedStorage.setItem('queue', 'empty')
+    guardedStorage.setItem('log', 'message')
+    await guardedStorage.setItem('queue', 'ack')
+
+    expect(setItem.mock.calls.map(([, value]) => value)).toEqual(['empty', 'message', 'ack'])
+  })
+
+  it('writes only the last of consecutive values of one key', async () => {
+    const { storage, guardedStorage } = createStorages()
+    const setItem = jest.spyOn(storage, 'setItem')
+
+    guardedStorage.setItem('log', 'first')
+    await guardedStorage.setItem('log', 'second')
+
+    expect(setItem.mock.calls).toEqual([['log', 'second']])
+  })
+
+  it('keeps a record write-protected after reading the value that was held back', async () => {
+    const { storage, guardedStorage } = createStorages([['points:0', '{"vers']])
+    await guardedStorage.readRecord('points:0')
+    await guardedStorage.writeRecord('points:0', [])
+
+    await guardedStorage.readRecord('points:0')
+    await guardedStorage.writeRecord('points:0', [1])
+
+    expect(storage.valueByKey.get('points:0')).toBe('{"vers')
+  })
+
   it('lists the keys with a prefix, including pending writes and removals', async () => {
     const { guardedStorage } = createStorages([
       ['points:0', '{}'],
