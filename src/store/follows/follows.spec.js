@@ -48,6 +48,15 @@ describe('follows', () => {
     expect(selectFollowedIds(store.getState())).toEqual(['Q2DEF'])
   })
 
+  it('withdraws the undo when another station is followed, which would exceed the limit', async () => {
+    const { store } = await createStoreWithFollows(FIVE_IDS)
+    store.dispatch(toggleFollow('Q2DEF-1'))
+
+    store.dispatch(toggleFollow('Q2DEF-6'))
+
+    expect(selectNotice(store.getState())).toBeNull()
+  })
+
   it('keeps follows across a restart', async () => {
     const app = await createStoreWithFollows(['Q2DEF', '__proto__'])
     await flushStorage(app.store)

@@ -1,8 +1,15 @@
-import { showNotice } from '../../notices'
+import { dismissNotice, selectNotice, showNotice } from '../../notices'
 import { openPaywall, selectPlanLimits } from '../../premium'
 import { addFollow, removeFollow, selectFollowedIds, selectIsFollowed } from '../followsSlice'
 
+// An undo ignores the limit, so that a former subscriber can restore an extra follow. It ends with the next follow.
+const dismissUndoNotice = () => (dispatch, getState) => {
+  const notice = selectNotice(getState())
+  if (addFollow.match(notice?.button?.action)) dispatch(dismissNotice(notice.id))
+}
+
 const followStation = stationId => (dispatch, getState) => {
+  dispatch(dismissUndoNotice())
   const state = getState()
   const isAtLimit = selectFollowedIds(state).length >= selectPlanLimits(state).maxFollowCount
   const action = addFollow(stationId)
