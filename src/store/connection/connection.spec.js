@@ -12,6 +12,7 @@ async function createConnectionStore() {
       updatedAt: Date.now(),
       isFeedConnected: true,
       isFromCache: false,
+      isInitial: true,
       ...fields
     })
   return { store, services, emitHeartbeat, getStatus: () => selectConnectionStatus(store.getState()) }
@@ -53,8 +54,7 @@ describe('clock offset', () => {
   it('is measured from a heartbeat written while listening', async () => {
     const { store, emitHeartbeat } = await createConnectionStore()
 
-    emitHeartbeat({ updatedAt: Date.now() + 290_000 })
-    emitHeartbeat({ updatedAt: Date.now() + 300_000 })
+    emitHeartbeat({ updatedAt: Date.now() + 300_000, isInitial: false })
 
     expect(selectClockOffsetMs(store.getState())).toBe(300_000)
   })

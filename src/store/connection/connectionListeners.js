@@ -9,18 +9,11 @@ function subscribeToNetwork({ dispatch, extra: { network } }) {
 }
 
 function subscribeToHeartbeat({ dispatch, extra: { stationFeed } }) {
-  let previousUpdatedAt = null
+  const handleUnreachableServer = () => dispatch(setServerStatus('offline'))
 
-  function handleUnreachableServer() {
-    previousUpdatedAt = null
-    dispatch(setServerStatus('offline'))
-  }
-
-  function handleHeartbeat({ updatedAt, isFeedConnected }) {
+  function handleHeartbeat({ updatedAt, isFeedConnected, isInitial }) {
     // Only a heartbeat that was written while this listener was connected is known to be current.
-    const isCurrent = previousUpdatedAt !== null && updatedAt > previousUpdatedAt
-    if (isCurrent) dispatch(updateClockOffset(updatedAt - Date.now()))
-    previousUpdatedAt = updatedAt
+    if (!isInitial) dispatch(updateClockOffset(updatedAt - Date.now()))
     dispatch(receiveHeartbeat({ updatedAt, isFeedConnected }))
   }
 

@@ -32,6 +32,7 @@ export const selectConnectionStatus = ({ connection }) =>
   connection.isNetworkConnected ? connection.serverStatus : 'offline'
 
 export const selectIsOffline = state => selectConnectionStatus(state) === 'offline'
+export const selectIsServerReachable = state => ['online', 'delayed'].includes(selectConnectionStatus(state))
 export const selectIsNetworkConnected = state => state.connection.isNetworkConnected
 
 /** The server's clock minus the phone's clock. */

@@ -1,10 +1,8 @@
-import { selectClockOffsetMs, selectIsOffline } from '../connection'
+import { selectClockOffsetMs, selectIsServerReachable } from '../connection'
 import { scheduleDeadline, subscribeWhile, watchSelector } from '../effects'
-import { selectAreEffectsStarted, selectHasVisibleScreen } from '../runtime'
+import { selectAreEffectsStarted } from '../runtime'
 import { refreshPurchaseReceipt } from './actions/billingActions'
 import { clearSubscription, selectEntitlement } from './premiumSlice'
-
-const selectShouldRefreshReceipt = state => selectHasVisibleScreen(state) && !selectIsOffline(state)
 
 function selectExpiryDeadlineAt(state) {
   const entitlement = selectEntitlement(state)
@@ -24,7 +22,8 @@ function subscribeToPurchases({ dispatch, extra: { billing } }) {
 export function registerPremiumListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectAreEffectsStarted, subscribe: subscribeToPurchases })
   scheduleDeadline(startListening, { selectDeadlineAt: selectExpiryDeadlineAt, onDeadline: handleExpiry })
-  watchSelector(startListening, selectShouldRefreshReceipt, (shouldRefresh, { dispatch }) => {
-    if (shouldRefresh) dispatch(refreshPurchaseReceipt())
+  // Without internet access a store can report no subscription instead of an error, which would end premium.
+  watchSelector(startListening, selectIsServerReachable, (isServerReachable, { dispatch }) => {
+    if (isServerReachable) dispatch(refreshPurchaseReceipt())
   })
 }
