@@ -22,6 +22,7 @@ export function registerAuthListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectAreEffectsStarted, subscribe: subscribeToUserId })
   scheduleDeadline(startListening, {
     selectDeadlineAt: selectSessionUpdateAt,
-    onDeadline: ({ dispatch }) => dispatch(updateSession())
+    onDeadline: ({ dispatch }) => dispatch(updateSession()),
+    isDueOnClockRollback: true
   })
 }

@@ -1,3 +1,4 @@
+import { connectFakeTnc } from '../../../dev/fakes/connectFakeTnc'
 import {
   BEACON_PERMISSIONS,
   getBeaconStatus,
@@ -9,6 +10,7 @@ import { runDueWork } from '../../../test/support/outbox/outboxStore'
 import { selectNotice } from '../notices'
 import { requestPermission } from '../permissions'
 import { updateProfile } from '../profile'
+import { disconnectTnc, forgetTnc } from '../tnc'
 
 const INTERVAL_PROFILE = { beaconMode: 'interval' }
 
@@ -56,9 +58,23 @@ describe('the background service', () => {
   })
 
   it('keeps running while the TNC is disconnected', async () => {
-    const { services } = await startBeaconStore({ profile: { ...INTERVAL_PROFILE, transmitVia: 'rf' } })
+    const { store, services } = await startBeaconStore({ profile: { ...INTERVAL_PROFILE, transmitVia: 'rf' } })
+    await connectFakeTnc(store)
+
+    store.dispatch(disconnectTnc())
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(services.background.runningOptions).toMatchObject({ needsLocation: true })
+  })
+
+  it('stops when the TNC is forgotten and RF is the only path', async () => {
+    const { store, services } = await startBeaconStore({ profile: { ...INTERVAL_PROFILE, transmitVia: 'rf' } })
+    await connectFakeTnc(store)
+
+    store.dispatch(forgetTnc())
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(services.background.runningOptions).toBeNull()
   })
 
   it('is reported when the system refuses it', async () => {

@@ -57,6 +57,7 @@ export function registerBeaconListeners(startListening) {
   })
   scheduleDeadline(startListening, {
     selectDeadlineAt: selectFixTimeoutAt,
-    onDeadline: ({ dispatch }) => dispatch(expireFixRequest())
+    onDeadline: ({ dispatch }) => dispatch(expireFixRequest()),
+    isDueOnClockRollback: true
   })
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@widepath/domain'
 
 import { getSmartBeaconDueAt } from '../../tools/smartBeaconing'
-import { selectTransmitAvailability } from '../outbox'
+import { selectPermittedPaths, selectTransmitAvailability } from '../outbox'
 import { selectHasLocationPermission, selectHasPermission } from '../permissions'
 import { isAutoBeaconMode, selectBeaconMode, selectProfile } from '../profile'
 import { selectHasVisibleScreen } from '../runtime'
@@ -19,7 +19,7 @@ export function selectBlockReason(state) {
 
 // A lost TNC only pauses beacons: a background service that has stopped cannot be restarted from the background.
 export const selectIsAutoBeaconAllowed = state =>
-  selectIsAutoBeaconOn(state) && [null, 'tncDisconnected'].includes(selectBlockReason(state))
+  selectIsAutoBeaconOn(state) && selectHasLocationPermission(state) && selectPermittedPaths(state).length > 0
 
 export const selectIsAutoBeaconRunning = state =>
   selectIsAutoBeaconAllowed(state) && (selectHasBackgroundLocation(state) || selectHasVisibleScreen(state))

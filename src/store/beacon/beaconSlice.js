@@ -2,13 +2,13 @@ import { createSlice } from '@reduxjs/toolkit'
 
 import { INITIAL_MOTION } from '../../tools/smartBeaconing'
 
-// After these failures nothing was transmitted, and the next attempt can succeed.
-const TRANSIENT_FAILURE_REASONS = ['expired', 'networkUnreachable', 'rateLimited']
+// After these failures the next attempt can succeed. A network without internet access causes 'statusUnknown'.
+const TRANSIENT_FAILURE_REASONS = ['expired', 'networkUnreachable', 'rateLimited', 'statusUnknown']
 
 export const beaconSlice = createSlice({
   name: 'beacon',
   initialState: {
-    // `{ id, isApproximate, status, failureReason }` of the beacon that was queued last.
+    // `{ id, isApproximate, staleAt, status, failureReason }` of the beacon that was queued last.
     lastBeacon: null,
     // `{ isApproximate, sentAt, via, repeatedBy }` of the beacon that was transmitted last.
     lastSentBeacon: null,
@@ -35,8 +35,8 @@ export const beaconSlice = createSlice({
     setPeriod(state, { payload: period }) {
       state.period = period
     },
-    recordQueuedBeacon(state, { payload: { id, isApproximate, gapEndAt } }) {
-      state.lastBeacon = { id, isApproximate, status: 'queued', failureReason: null }
+    recordQueuedBeacon(state, { payload: { id, isApproximate, staleAt, gapEndAt } }) {
+      state.lastBeacon = { id, isApproximate, staleAt, status: 'queued', failureReason: null }
       state.gapEndAt = gapEndAt
     },
     recordSentBeacon(state, { payload: { sentAt, gapEndAt, via, repeatedBy } }) {

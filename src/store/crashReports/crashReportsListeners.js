@@ -16,6 +16,7 @@ export function registerCrashReportsListeners(startListening) {
   })
   scheduleDeadline(startListening, {
     selectDeadlineAt: state => (selectIsOffline(state) ? null : selectNextUploadAt(state)),
-    onDeadline: ({ dispatch }) => dispatch(uploadOldestCrashReport())
+    onDeadline: ({ dispatch }) => dispatch(uploadOldestCrashReport()),
+    isDueOnClockRollback: true
   })
 }

@@ -25,6 +25,7 @@ export const crashReportsSlice = createSlice({
       state.queue = state.queue.filter(report => report.id !== reportId)
       state.isUploading = false
       state.failureCount = 0
+      state.nextUploadAt = 0
     },
     postponeUpload(state, { payload: nextUploadAt }) {
       state.isUploading = false

@@ -9,9 +9,12 @@ const MAX_TIMER_DELAY_MS = HOUR_MS
 /**
  * Calls `onDeadline(listenerApi)` once the phone's clock reaches `selectDeadlineAt(state)`; null means no deadline.
  * `onDeadline` must change the deadline synchronously, or the next `checkDeadlines` action calls it again.
+ *
+ * Setting the clock back postpones a deadline. One that ends a short wait passes `isDueOnClockRollback` to avoid that.
  */
-export function scheduleDeadline(startListening, { selectDeadlineAt, onDeadline }) {
+export function scheduleDeadline(startListening, { selectDeadlineAt, onDeadline, isDueOnClockRollback = false }) {
   let timerId
+  let scheduledAt = 0
 
   function startTimer(deadlineAt, listenerApi) {
     clearTimeout(timerId)
@@ -20,14 +23,23 @@ export function scheduleDeadline(startListening, { selectDeadlineAt, onDeadline 
     timerId = setTimeout(() => listenerApi.dispatch(checkDeadlines()), delayMs)
   }
 
+  function handleDeadlineChange(deadlineAt, listenerApi) {
+    scheduledAt = Date.now()
+    startTimer(deadlineAt, listenerApi)
+  }
+
+  function isDue(deadlineAt) {
+    if (deadlineAt === null) return false
+    return deadlineAt <= Date.now() || (isDueOnClockRollback && Date.now() < scheduledAt)
+  }
+
   function evaluateDeadline(_action, listenerApi) {
     const state = listenerApi.getState()
     const deadlineAt = selectAreEffectsStarted(state) ? selectDeadlineAt(state) : null
-    const isDue = deadlineAt !== null && deadlineAt <= Date.now()
-    return isDue ? onDeadline(listenerApi) : startTimer(deadlineAt, listenerApi)
+    return isDue(deadlineAt) ? onDeadline(listenerApi) : startTimer(deadlineAt, listenerApi)
   }
 
-  watchSelector(startListening, selectDeadlineAt, startTimer)
+  watchSelector(startListening, selectDeadlineAt, handleDeadlineChange)
   startListening({ actionCreator: checkDeadlines, effect: evaluateDeadline })
   startListening({ actionCreator: stopEffects, effect: () => clearTimeout(timerId) })
 }

@@ -2,7 +2,7 @@ import { loadHistory } from './actions/loadHistory'
 import { applyStatusReport } from './actions/outgoingActions'
 import { writeChunk } from './chunkStorage'
 import { restoreChunks, selectChunks } from './messagesSlice'
-import { reportOutboxStatus } from '../outbox'
+import { reportOutboxStatus, startOutboxWorkers } from '../outbox'
 import { startEffects } from '../runtime'
 
 function hasUnsavedChunks(action, state, previousState) {
@@ -17,9 +17,18 @@ function saveChangedChunks(_action, { getState, getOriginalState, extra: { stora
   })
 }
 
+// The stored outbox can hold a message that the history shows as deleted or acked.
+async function loadHistoryAtLaunch(_action, { dispatch }) {
+  try {
+    await dispatch(loadHistory())
+  } finally {
+    dispatch(startOutboxWorkers())
+  }
+}
+
 export function registerHistoryListeners(startListening) {
   startListening({ predicate: hasUnsavedChunks, effect: saveChangedChunks })
-  startListening({ actionCreator: startEffects, effect: (_action, { dispatch }) => dispatch(loadHistory()) })
+  startListening({ actionCreator: startEffects, effect: loadHistoryAtLaunch })
   startListening({
     actionCreator: reportOutboxStatus,
     effect: ({ payload: report }, { dispatch }) => {

@@ -89,6 +89,30 @@ describe('enqueueAck', () => {
 
     expect(services.outbox.getSubmittedItems()).toHaveLength(expectedCount)
   })
+
+  function queueDistinctAcks(store, ackCount) {
+    for (let index = 0; index < ackCount; index++) {
+      store.dispatch(enqueueAck({ addressee: 'Q3GHI', ackId: String(index), source: 'internet' }))
+    }
+    return runDueWork()
+  }
+
+  it.each([15, 2000])('submits 15 of %i acks in one minute', async ackCount => {
+    const { store, services } = await startOperatorStore()
+
+    await queueDistinctAcks(store, ackCount)
+
+    expect(services.outbox.getSubmittedItems()).toHaveLength(15)
+  })
+
+  it('accepts an ack again a minute after reaching the limit', async () => {
+    const { store } = await startOperatorStore()
+    await queueDistinctAcks(store, 15)
+
+    await jest.advanceTimersByTimeAsync(60_000)
+
+    expect(queueAck(store).isQueued).toBe(true)
+  })
 })
 
 describe('enqueueBeacon', () => {

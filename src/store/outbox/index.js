@@ -3,8 +3,8 @@ import { outboxSlice } from './outboxSlice'
 
 export { enqueueAck, enqueueBeacon, enqueueMessage } from './actions/enqueueActions'
 export { cancelOutboxItem, receiveAck } from './actions/itemActions'
-export { reportOutboxStatus, selectOutboxStatus } from './outboxSlice'
-export { selectCanAddRfPath, selectTransmitAvailability } from './transmitAvailability'
+export { reportOutboxStatus, selectOutboxStatus, startOutboxWorkers } from './outboxSlice'
+export { selectCanAddRfPath, selectPermittedPaths, selectTransmitAvailability } from './transmitAvailability'
 
 export const outboxDomain = {
   slice: outboxSlice,

@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit'
 
 import { setIsUserPinned } from '../auth'
 import { scheduleDeadline, subscribeWithBackoff, syncSubscriptions, watchSelector } from '../effects'
-import { selectProfile } from '../profile'
+import { selectOwnStationId } from '../profile'
 import { checkDeadlines, startEffects } from '../runtime'
 import { receiveRfPacket } from '../tnc'
 import { receiveServerDelivery, runInternetWorker } from './actions/internetActions'
@@ -23,6 +23,9 @@ import {
   selectRfWorkAt,
   selectSubmittedItemIds
 } from './queueSelectors'
+import { selectPermittedPaths } from './transmitAvailability'
+
+const selectTransmitSettings = state => [selectOwnStationId(state), selectPermittedPaths(state)]
 
 function subscribeToDelivery(itemId, { dispatch, extra: { outbox } }) {
   return subscribeWithBackoff(listener => outbox.subscribeToDelivery(itemId, listener), {
@@ -51,7 +54,7 @@ export function registerOutboxListeners(startListening) {
     actionCreator: receiveRfPacket,
     effect: ({ payload }, { dispatch }) => dispatch(recordDigipeat(payload.packet))
   })
-  watchSelector(startListening, selectProfile, (_profile, { dispatch }) => dispatch(failRevokedItems()))
+  watchSelector(startListening, selectTransmitSettings, (_settings, { dispatch }) => dispatch(failRevokedItems()))
   watchSelector(startListening, selectHasServerItems, (hasItems, { dispatch }) => dispatch(setIsUserPinned(hasItems)))
   syncSubscriptions(startListening, { selectKeys: selectSubmittedItemIds, subscribe: subscribeToDelivery })
 

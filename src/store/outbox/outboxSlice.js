@@ -10,7 +10,13 @@ const IDLE_WORKER = { isBusy: false, failureCount: 0, readyAt: 0 }
 
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: { items: [], nextSequenceNumber: 1, updatedAt: 0, workers: { internet: IDLE_WORKER, rf: IDLE_WORKER } },
+  initialState: {
+    items: [],
+    nextSequenceNumber: 1,
+    updatedAt: 0,
+    areWorkersStarted: false,
+    workers: { internet: IDLE_WORKER, rf: IDLE_WORKER }
+  },
   reducers: {
     addItem(state, { payload: item }) {
       state.items.push({ ...item, sequenceNumber: state.nextSequenceNumber })
@@ -28,6 +34,10 @@ export const outboxSlice = createSlice({
     },
     setItems(state, { payload: items }) {
       state.items = items
+    },
+    /** Nothing is transmitted before this action, so that the stored items can be cancelled first. */
+    startOutboxWorkers(state) {
+      state.areWorkersStarted = true
     },
     startWork(state, { payload: path }) {
       state.workers[path].isBusy = true
@@ -48,7 +58,8 @@ export const outboxSlice = createSlice({
   }
 })
 
-export const { addItem, replaceItem, shiftTimes, setItems, startWork, completeWork, failWork } = outboxSlice.actions
+export const { addItem, replaceItem, shiftTimes, setItems, startOutboxWorkers, startWork, completeWork, failWork } =
+  outboxSlice.actions
 
 /** Carries the result of `buildStatusReport` when a message or beacon is queued, on each change, and again at launch. */
 export const reportOutboxStatus = createAction('outbox/reportOutboxStatus')
@@ -57,7 +68,6 @@ export const selectItems = state => state.outbox.items
 export const selectItemById = (state, itemId) => selectItems(state).find(item => item.id === itemId)
 export const selectItemByReferenceId = (state, id) => selectItems(state).find(item => item.referenceId === id)
 export const selectUpdatedAt = state => state.outbox.updatedAt
-export const selectWorker = (state, path) => state.outbox.workers[path]
 
 /** Returns the status report of the item queued as `id`, or null if the outbox no longer holds it. */
 export function selectOutboxStatus(state, id) {

@@ -5,7 +5,7 @@ import { selectUserId } from '../auth'
 import { selectIsNetworkConnected } from '../connection'
 import { selectIsTncConnected } from '../tnc'
 import { getScheduledPaths, isFinished, isPendingOnServer } from './outboxItems'
-import { selectItems, selectWorker } from './outboxSlice'
+import { selectItems } from './outboxSlice'
 
 // A finished item is kept to match digipeated copies and late acks, and to space identical packets.
 const FINISHED_ITEM_RETENTION_MS = 5 * MINUTE_MS
@@ -15,8 +15,9 @@ function getEarliest(times) {
   return definedTimes.length === 0 ? null : Math.min(...definedTimes)
 }
 
-function getWorkAt({ isBusy, readyAt }, dueAt) {
-  return isBusy || dueAt === null ? null : Math.max(dueAt, readyAt)
+function selectWorkAt({ outbox }, path, dueAt) {
+  const { isBusy, readyAt } = outbox.workers[path]
+  return !outbox.areWorkersStarted || isBusy || dueAt === null ? null : Math.max(dueAt, readyAt)
 }
 
 const selectUserItems = createSelector([selectItems, selectUserId], (items, userId) =>
@@ -46,7 +47,7 @@ const selectInternetDueAt = createSelector(
 )
 
 export const selectInternetWorkAt = state =>
-  selectIsNetworkConnected(state) ? getWorkAt(selectWorker(state, 'internet'), selectInternetDueAt(state)) : null
+  selectIsNetworkConnected(state) ? selectWorkAt(state, 'internet', selectInternetDueAt(state)) : null
 
 export const selectRfQueue = createSelector([selectItems], items =>
   items.filter(item => getScheduledPaths(item).includes('rf'))
@@ -55,7 +56,7 @@ export const selectRfQueue = createSelector([selectItems], items =>
 const selectRfDueAt = createSelector([selectRfQueue], items => getEarliest(items.map(item => item.deliveries.rf.dueAt)))
 
 export const selectRfWorkAt = state =>
-  selectIsTncConnected(state) ? getWorkAt(selectWorker(state, 'rf'), selectRfDueAt(state)) : null
+  selectIsTncConnected(state) ? selectWorkAt(state, 'rf', selectRfDueAt(state)) : null
 
 export const getExpiryAt = item => (getScheduledPaths(item).length > 0 ? item.staleAt : null)
 

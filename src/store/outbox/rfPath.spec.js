@@ -10,7 +10,7 @@ import {
   startOperatorStore
 } from '../../../test/support/outbox/outboxStore'
 import { updateProfile } from '../profile'
-import { disconnectTnc } from '../tnc'
+import { disconnectTnc, forgetTnc } from '../tnc'
 import { cancelOutboxItem, enqueueAck, receiveAck, selectTransmitAvailability } from './index'
 
 const MESSAGE_LINE = 'Q1ABC-7>APZWDP,WIDE1-1,WIDE2-1::Q2DEF    :hello{1'
@@ -127,6 +127,14 @@ describe('RF without a passcode or a network', () => {
     await jest.advanceTimersByTimeAsync(HOUR_MS)
 
     expect(writeOffsetsSec).toEqual([0, 600, 632, 688])
+  })
+
+  it('fails a pending message when the TNC is forgotten', async () => {
+    await transmitMessage()
+
+    store.dispatch(forgetTnc())
+
+    expect(getStatusReport(store, 'm1')).toMatchObject({ status: 'failed', failureReason: 'transmitDisabled' })
   })
 
   it('keeps a message queued while writes fail', async () => {

@@ -3,13 +3,19 @@ import { getTransmitPermission } from '@widepath/domain'
 
 import { selectIsOffline } from '../connection'
 import { selectProfile } from '../profile'
-import { selectIsTncConnected } from '../tnc'
+import { selectIsTncConnected, selectTncKind } from '../tnc'
 import { isPendingOnPath } from './outboxItems'
 import { selectItemByReferenceId } from './outboxSlice'
 
 export const selectTransmitPermission = createSelector(
   [selectProfile, selectIsTncConnected],
   (profile, isTncConnected) => getTransmitPermission({ profile, isTncConnected })
+)
+
+/** The paths that may transmit now, or once the saved TNC has reconnected. */
+export const selectPermittedPaths = createSelector(
+  [selectProfile, selectTncKind],
+  (profile, tncKind) => getTransmitPermission({ profile, isTncConnected: tncKind !== null }).allowedPaths
 )
 
 /** Without coverage, a message waits for the internet indefinitely, so the user may start RF for it again. */

@@ -32,7 +32,8 @@ function skipBackoffDelay({ dispatch, getState }) {
 function registerReconnectListeners(startListening) {
   scheduleDeadline(startListening, {
     selectDeadlineAt: state => selectTncLink(state).reconnectAt,
-    onDeadline: ({ dispatch }) => dispatch(retryConnection())
+    onDeadline: ({ dispatch }) => dispatch(retryConnection()),
+    isDueOnClockRollback: true
   })
 
   const selectHasBluetoothPermission = state => selectHasPermission(state, 'bluetooth')

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@widepath/domain'
+
 import { isInPrivacyZone } from '../../../tools/beaconPosition'
 import {
   selectBeaconMode,
@@ -10,6 +12,9 @@ import { selectAutoBeaconDueAt, selectBlockReason, selectIsAutoBeaconOn } from '
 import { selectGapEndAt, selectHasFixTimedOut, selectIsBeaconQueued } from '../beaconSlice'
 import { correctForClockChange, queueBeacon, startPeriod } from './deliveryActions'
 import { waitForFix } from './fixActions'
+
+// The fix timeout does not run while the app is suspended, and a later fix is not the position that the user chose.
+const MAX_MANUAL_REQUEST_AGE_MS = MINUTE_MS
 
 const buildRefusal = reason => ({ isQueued: false, reason })
 
@@ -32,7 +37,9 @@ export const sendManualBeacon =
     const initialReason = getManualRefusalReason(getState())
     if (initialReason) return buildRefusal(initialReason)
 
+    const requestedAt = Date.now()
     const fix = await dispatch(waitForFix())
+    if (Date.now() - requestedAt > MAX_MANUAL_REQUEST_AGE_MS) return buildRefusal('noFix')
 
     const currentReason = getManualRefusalReason(getState())
     if (currentReason) return buildRefusal(currentReason)

@@ -36,9 +36,11 @@ export const queueBeacon =
     const content = buildBeaconContent(fix, profile)
     const isApproximate = content.ambiguityDigitCount > profile.ambiguityDigitCount
 
-    dispatch(recordQueuedBeacon({ id, isApproximate, gapEndAt: getMaxGapEndAt(timing) }))
+    const fixedAt = Math.min(fix.fixedAt, Date.now())
+    const staleAt = fixedAt + QUEUE_LIFETIME_MS.beacon
+    dispatch(recordQueuedBeacon({ id, isApproximate, staleAt, gapEndAt: getMaxGapEndAt(timing) }))
     dispatch(startPeriod(fix))
-    const result = dispatch(enqueueBeacon({ id, fixedAt: Math.min(fix.fixedAt, Date.now()), ...content }))
+    const result = dispatch(enqueueBeacon({ id, fixedAt, ...content }))
     if (!result.isQueued) dispatch(failLastBeacon(result.reason))
     return result
   }
@@ -46,10 +48,13 @@ export const queueBeacon =
 export const applyOutboxReport =
   ({ id, status, failureReason, via, repeatedBy }) =>
   (dispatch, getState, { timing }) => {
-    if (id !== selectLastBeacon(getState())?.id) return
+    const lastBeacon = selectLastBeacon(getState())
+    if (id !== lastBeacon?.id) return
     if (status === 'failed') dispatch(failLastBeacon(failureReason))
     if (status === 'sent') {
-      dispatch(recordSentBeacon({ sentAt: Date.now(), gapEndAt: getGapEndAt(timing), via, repeatedBy }))
+      // An app that was suspended or offline receives this report long after the transmission.
+      const sentAt = Math.min(Date.now(), lastBeacon.staleAt)
+      dispatch(recordSentBeacon({ sentAt, gapEndAt: getGapEndAt(timing), via, repeatedBy }))
     }
   }
 

@@ -1,5 +1,5 @@
 import { reducePrecision } from '@widepath/aprs'
-import { OUTBOX_ITEM_SCHEMA } from '@widepath/domain'
+import { MAX_PACKETS_PER_MINUTE, MINUTE_MS, OUTBOX_ITEM_SCHEMA } from '@widepath/domain'
 import { shallowEqual } from 'react-redux'
 import * as v from 'valibot'
 
@@ -13,6 +13,9 @@ import { cancelOutboxItem, correctClockRollback, expireItem, reportItem, updateI
 const MAX_ITEM_COUNT = 1000
 // The radio of the peer may still be keyed when its message has been decoded.
 const RF_ACK_DELAY_MS = 2000
+
+// Other stations cause acks, so these must not occupy the radio or use up the rate limit of the user's own packets.
+const MAX_ACKS_PER_MINUTE = MAX_PACKETS_PER_MINUTE / 2
 const QUEUED = { isQueued: true, reason: null }
 
 /** Returns the validated `fields` of a new item, or the `reason` why it cannot be queued. */
@@ -78,6 +81,13 @@ export const enqueueMessage =
     return dispatch(appendItem(fields, { referenceId: id, dueAtByPath }))
   }
 
+/** An ack counts while it waits and for a minute afterwards, so that a reconnect releases no burst of them. */
+function isAtAckLimit(state, path) {
+  const acks = selectItems(state).filter(item => item.kind === 'ack' && path in item.deliveries)
+  const isCounted = item => isPendingOnPath(item, path) || Date.now() - item.updatedAt < MINUTE_MS
+  return acks.filter(isCounted).length >= MAX_ACKS_PER_MINUTE
+}
+
 /** Queues an ack on the path `source` if the user transmits there, else on the other. Copies of a packet get one ack. */
 export const enqueueAck =
   ({ source, ...content }) =>
@@ -91,6 +101,7 @@ export const enqueueAck =
     const identicalAcks = selectIdenticalItems(getState(), fields).filter(item => path in item.deliveries)
     const isRecent = item => isPendingOnPath(item, path) || Date.now() - item.queuedAt < timing.duplicateWindowMs
     if (identicalAcks.some(isRecent)) return QUEUED
+    if (isAtAckLimit(getState(), path)) return { isQueued: false, reason: 'queueFull' }
 
     const dueAtByPath = getDueAtByPath([path], identicalAcks, timing.minRetransmitIntervalMs)
     if (path === 'rf') dueAtByPath.rf = Math.max(dueAtByPath.rf, Date.now() + RF_ACK_DELAY_MS)

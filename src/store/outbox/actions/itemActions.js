@@ -15,7 +15,7 @@ import {
 } from '../outboxSlice'
 import { getExpiryAt, getRemovalAt } from '../queueSelectors'
 import { buildStatusReport } from '../statusReport'
-import { selectTransmitPermission } from '../transmitAvailability'
+import { selectPermittedPaths } from '../transmitAvailability'
 
 const hasPassed = deadlineAt => deadlineAt !== null && deadlineAt <= Date.now()
 
@@ -79,11 +79,10 @@ export const receiveAck =
     dispatch(updateItem(message.id, item => endDeliveries(item, Object.keys(item.deliveries), outcome)))
   }
 
-/** Fails what the profile no longer permits. A disconnected TNC only pauses its path. */
+/** Fails what the settings no longer permit. A TNC that is disconnected but still saved only pauses its path. */
 export const failRevokedItems = () => (dispatch, getState) => {
   const stationId = selectOwnStationId(getState())
-  const { selectedPaths, blockReasons } = selectTransmitPermission(getState())
-  const permittedPaths = selectedPaths.filter(path => [null, 'tncDisconnected'].includes(blockReasons[path]))
+  const permittedPaths = selectPermittedPaths(getState())
 
   for (const item of selectItems(getState())) {
     const isOwnItem = formatStationId(item) === stationId

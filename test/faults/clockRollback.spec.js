@@ -1,7 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@widepath/domain'
 
-import { getRfPayloads, startRadioStore } from '../../../test/support/messages/messagesStore'
-import { getStatusReport, queueBeacon, queueMessage, runDueWork } from '../../../test/support/outbox/outboxStore'
+import { sendManualBeacon } from '../../src/store/beacon'
+import { updateProfile } from '../../src/store/profile'
+import { selectIsTncConnected } from '../../src/store/tnc'
+import { startBeaconStore } from '../support/beacon/beaconStore'
+import { createTestStore, OPERATOR_PROFILE } from '../support/createTestStore'
+import { getRfPayloads, startRadioStore } from '../support/messages/messagesStore'
+import { getStatusReport, queueBeacon, queueMessage, runDueWork } from '../support/outbox/outboxStore'
 
 const setClockBack = () => jest.setSystemTime(Date.now() - HOUR_MS)
 
@@ -52,5 +57,38 @@ describe("after the phone's clock is set back", () => {
     await runDueWork()
 
     expect(getStatusReport(store, 'b1')).toMatchObject({ status: 'failed', failureReason: 'expired' })
+  })
+
+  it('reconnects a lost TNC after its backoff delay', async () => {
+    const { store, services } = await startRadioStore()
+    services.tnc.dropLink()
+
+    setClockBack()
+    await jest.advanceTimersByTimeAsync(2100)
+
+    expect(selectIsTncConnected(store.getState())).toBe(true)
+  })
+
+  it('repeats a failed sign-in after its backoff delay', async () => {
+    const { store, services } = await createTestStore()
+    services.auth.setReachable(false)
+    store.dispatch(updateProfile(OPERATOR_PROFILE))
+    await runDueWork()
+    services.auth.setReachable(true)
+
+    setClockBack()
+    await jest.advanceTimersByTimeAsync(2100)
+
+    expect(services.auth.getUserId()).toBe('Q1ABC')
+  })
+
+  it('stops the GPS of a manual beacon that gets no fix within 30 s', async () => {
+    const { store, services } = await startBeaconStore({ position: null })
+    store.dispatch(sendManualBeacon())
+
+    setClockBack()
+    await jest.advanceTimersByTimeAsync(30_100)
+
+    expect(services.location.getWatchCount()).toBe(0)
   })
 })

@@ -1,0 +1,60 @@
+import { HOUR_MS } from '@widepath/domain'
+
+import { sendManualBeacon } from '../../src/store/beacon'
+import {
+  emitFixes,
+  getBeaconStatus,
+  getSentPayloads,
+  sendBeaconNow,
+  startBeaconStore
+} from '../support/beacon/beaconStore'
+import { updateLastDelivery } from '../support/messages/messagesStore'
+
+/** Advances the clock without running any timer. */
+const suspendForOneHour = () => jest.setSystemTime(Date.now() + HOUR_MS)
+
+describe('after the app was suspended for an hour', () => {
+  it.each([
+    ['accurate', 5],
+    ['approximate', 2000]
+  ])('a manual beacon that was waiting for a fix is not sent from the first %s one', async (_kind, accuracyM) => {
+    const app = await startBeaconStore({ position: null })
+    const whenFinished = app.store.dispatch(sendManualBeacon())
+
+    suspendForOneHour()
+    await emitFixes(app, 2, { accuracyM })
+
+    expect(await whenFinished).toEqual({ isQueued: false, reason: 'noFix' })
+  })
+
+  it('a new manual beacon does not inherit the timeout of the previous request', async () => {
+    const app = await startBeaconStore({ position: null })
+    app.store.dispatch(sendManualBeacon())
+
+    suspendForOneHour()
+    app.store.dispatch(sendManualBeacon())
+    await emitFixes(app, 2)
+
+    expect(getSentPayloads(app)).toEqual(['=4830.00N/01115.00E>'])
+  })
+
+  it('an automatic beacon that was waiting for a fix is sent', async () => {
+    const app = await startBeaconStore({ position: null, profile: { beaconMode: 'interval' } })
+
+    suspendForOneHour()
+    await emitFixes(app, 2)
+
+    expect(getSentPayloads(app)).toEqual(['=4830.00N/01115.00E>'])
+  })
+
+  it('a beacon whose status arrives only then is dated within its lifetime', async () => {
+    const app = await startBeaconStore()
+    app.services.outbox.setAutoSend(false)
+    await sendBeaconNow(app)
+
+    suspendForOneHour()
+    updateLastDelivery(app.services, { status: 'sent', transmitCount: 1 })
+
+    expect(getBeaconStatus(app).lastSentBeacon.sentAt).toBeLessThan(Date.parse('2027-01-08T12:01:01Z'))
+  })
+})
