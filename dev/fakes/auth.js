@@ -1,12 +1,9 @@
 import { DAY_MS, findPlanByProductId, isPasscodeValid } from '@widepath/domain'
 
+import { createSimulatedError } from './createSimulatedError.js'
 import { parseFakePurchaseToken, UNVERIFIABLE_PURCHASE_RECEIPT } from './purchaseReceipts.js'
 
 const ERROR_CODES_BY_RECEIPT_STATUS = { refused: 'permissionDenied', unverifiable: 'unavailable' }
-
-function createError(code) {
-  return Object.assign(new Error(`signIn failed: ${code}`), { code })
-}
 
 function checkReceipt(purchaseReceipt) {
   if (!purchaseReceipt) return { receiptStatus: null, entitlement: null }
@@ -22,30 +19,30 @@ function checkReceipt(purchaseReceipt) {
 
 /** The user id outlives a store, as the persisted Firebase session outlives the app. */
 export function createFakeAuth() {
-  const listeners = new Set()
+  const subscribers = new Set()
   let userId = null
   let isReachable = true
   let signInCount = 0
 
   function setUserId(nextUserId) {
     userId = nextUserId
-    listeners.forEach(onChange => onChange(userId))
+    subscribers.forEach(onChange => onChange(userId))
   }
 
   return {
     subscribeToUserId(onChange) {
-      listeners.add(onChange)
+      subscribers.add(onChange)
       onChange(userId)
-      return () => listeners.delete(onChange)
+      return () => subscribers.delete(onChange)
     },
 
     async signIn({ callsign, passcode, purchaseReceipt }) {
       signInCount += 1
-      if (!isReachable) throw createError('unavailable')
-      if (callsign && !isPasscodeValid({ callsign, passcode })) throw createError('permissionDenied')
+      if (!isReachable) throw createSimulatedError('unavailable')
+      if (callsign && !isPasscodeValid({ callsign, passcode })) throw createSimulatedError('permissionDenied')
 
       const { receiptStatus, entitlement } = checkReceipt(purchaseReceipt)
-      if (!callsign && !entitlement) throw createError(ERROR_CODES_BY_RECEIPT_STATUS[receiptStatus])
+      if (!callsign && !entitlement) throw createSimulatedError(ERROR_CODES_BY_RECEIPT_STATUS[receiptStatus])
 
       setUserId(callsign ?? 'subscriber-fake')
       const premiumExpiresAt = entitlement && Math.min(entitlement.expiresAt, Date.now() + 7 * DAY_MS)

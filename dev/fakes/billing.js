@@ -1,15 +1,12 @@
-import { createFakeStorage } from './device/storage'
-import { buildFakePurchaseReceipt, parseFakePurchaseToken } from './purchaseReceipts'
+import { createSimulatedError } from './createSimulatedError.js'
+import { createFakeStorage } from './device/storage.js'
+import { buildFakePurchaseReceipt, parseFakePurchaseToken } from './purchaseReceipts.js'
 
 const ENTITLEMENT_KEY = 'fakeBilling:entitlement'
 const PLANS = [
   { id: 'monthly', displayPrice: '$2.99', price: 2.99, currencyCode: 'USD' },
   { id: 'yearly', displayPrice: '$19.99', price: 19.99, currencyCode: 'USD' }
 ]
-
-function createBillingError(code) {
-  return Object.assign(new Error(`store request failed: ${code}`), { code })
-}
 
 /** The subscription is kept in `storage`, so that it outlasts a restart as it does in a real store. */
 export function createFakeBilling({ plans = PLANS, storage = createFakeStorage() } = {}) {
@@ -18,8 +15,8 @@ export function createFakeBilling({ plans = PLANS, storage = createFakeStorage()
   let purchaseOutcome = 'purchased'
   let failureCode = null
 
-  function requireStore() {
-    if (failureCode) throw createBillingError(failureCode)
+  function assertStoreAvailable() {
+    if (failureCode) throw createSimulatedError(failureCode)
   }
 
   function buildEntitlement({ plan = 'yearly', expiresAt }) {
@@ -36,7 +33,7 @@ export function createFakeBilling({ plans = PLANS, storage = createFakeStorage()
   }
 
   async function getEntitlement() {
-    requireStore()
+    assertStoreAvailable()
     const entitlement = JSON.parse(await storage.getItem(ENTITLEMENT_KEY))
     if (!entitlement) return null
 
@@ -50,14 +47,14 @@ export function createFakeBilling({ plans = PLANS, storage = createFakeStorage()
     restore: getEntitlement,
 
     async getPlans() {
-      requireStore()
+      assertStoreAvailable()
       return plans
     },
 
     async purchase(plan) {
-      requireStore()
+      assertStoreAvailable()
       if (purchaseOutcome === 'pending') pendingPlan = plan
-      if (purchaseOutcome !== 'purchased') throw createBillingError(purchaseOutcome)
+      if (purchaseOutcome !== 'purchased') throw createSimulatedError(purchaseOutcome)
       const entitlement = buildEntitlement({ plan })
       await saveEntitlement(entitlement)
       return entitlement

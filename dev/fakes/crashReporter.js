@@ -1,10 +1,12 @@
+import { createSimulatedError } from './createSimulatedError.js'
+
 export function createFakeCrashReporter() {
   const reportsById = new Map()
   let failureCode = null
 
   return {
     async sendReport(report) {
-      if (failureCode) throw Object.assign(new Error(`sendReport failed: ${failureCode}`), { code: failureCode })
+      if (failureCode) throw createSimulatedError(failureCode)
       reportsById.set(report.id, report)
     },
 

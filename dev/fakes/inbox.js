@@ -1,5 +1,7 @@
 import { parseStationId } from '@widepath/aprs'
 
+import { createSimulatedError } from './createSimulatedError.js'
+
 function createFakeCollection(collectionName) {
   const records = []
   const subscriptions = new Set()
@@ -57,7 +59,7 @@ export function createFakeInbox() {
     addAck: fields => acks.addRecord({ isRejection: false, ...fields }),
     /** Ends every subscription with an error, as Firestore does. */
     failSubscriptions(code) {
-      const error = Object.assign(new Error(`Inbox subscription failed: ${code}`), { code })
+      const error = createSimulatedError(code)
       messages.failSubscriptions(error)
       acks.failSubscriptions(error)
     }

@@ -1,5 +1,7 @@
 import { encodeOutboxItem } from '@widepath/domain'
 
+import { createSimulatedError } from './createSimulatedError.js'
+
 const QUEUED_DELIVERY = { status: 'queued', failureReason: null, transmitCount: 0 }
 const SENT_DELIVERY = { status: 'sent', failureReason: null, transmitCount: 1 }
 
@@ -11,20 +13,16 @@ export function createFakeOutbox() {
   let isAutoSendEnabled = true
   let errorCode = null
 
-  function createError(code) {
-    return Object.assign(new Error(`Outbox request failed: ${code}`), { code })
-  }
-
   function notifySubscribers(itemId) {
     for (const subscription of [...subscriptions]) {
-      if (subscription.itemId === itemId)
-        subscription.onChange({ delivery: deliveries.get(itemId) ?? null, isFromCache: false })
+      if (subscription.itemId !== itemId) continue
+      subscription.onChange({ delivery: deliveries.get(itemId) ?? null, isFromCache: false })
     }
   }
 
   return {
     async submitItem(item) {
-      if (errorCode) throw createError(errorCode)
+      if (errorCode) throw createSimulatedError(errorCode)
       if (deliveries.has(item.id)) return
       submittedItems.push(item)
       deliveries.set(item.id, isAutoSendEnabled ? SENT_DELIVERY : QUEUED_DELIVERY)
@@ -32,7 +30,7 @@ export function createFakeOutbox() {
     },
 
     async withdrawItem(itemId) {
-      if (errorCode) throw createError(errorCode)
+      if (errorCode) throw createSimulatedError(errorCode)
       deliveries.delete(itemId)
       notifySubscribers(itemId)
     },
@@ -63,7 +61,7 @@ export function createFakeOutbox() {
     failSubscriptions(code) {
       const endedSubscriptions = [...subscriptions]
       subscriptions.clear()
-      endedSubscriptions.forEach(({ onError }) => onError(createError(code)))
+      endedSubscriptions.forEach(({ onError }) => onError(createSimulatedError(code)))
     }
   }
 }

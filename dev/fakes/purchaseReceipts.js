@@ -3,7 +3,7 @@ import { DAY_MS, PRODUCT_IDS } from '@widepath/domain'
 const TOKEN_PATTERN = /^fake:(.+):(.+):(\d+)$/
 const PLAN_DURATIONS_MS = { yearly: 365 * DAY_MS, monthly: 30 * DAY_MS }
 
-/** The fake verifiers answer this receipt as the real ones do when the store is unreachable. */
+/** The fake verifiers reject this receipt as the real ones do when the store is unreachable. */
 export const UNVERIFIABLE_PURCHASE_RECEIPT = { store: 'playStore', token: 'fake:unverifiable' }
 
 /** Builds a receipt that only the fake verifiers accept. */

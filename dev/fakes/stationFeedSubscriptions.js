@@ -1,6 +1,4 @@
-function createFeedError(code) {
-  return Object.assign(new Error(`The station feed failed with code ${code}`), { code })
-}
+import { createSimulatedError } from './createSimulatedError.js'
 
 /** Delivers query results as Firestore does, over a connection that can be offline, unresponsive or failing. */
 export function createSubscriptionRegistry() {
@@ -13,7 +11,7 @@ export function createSubscriptionRegistry() {
     const { query, listener, result: previousResult, isFromCache: wasFromCache } = subscription
     if (connection.errorCode) {
       subscriptions.delete(subscription)
-      listener.onError(createFeedError(connection.errorCode))
+      listener.onError(createSimulatedError(connection.errorCode))
       return
     }
 
@@ -52,8 +50,8 @@ export function createSubscriptionRegistry() {
 
     async fetchResult(runQuery) {
       if (!connection.isResponding) await new Promise(resolve => pendingFetchCallbacks.push(resolve))
-      if (connection.errorCode) throw createFeedError(connection.errorCode)
-      if (connection.isOffline) throw createFeedError('unavailable')
+      if (connection.errorCode) throw createSimulatedError(connection.errorCode)
+      if (connection.isOffline) throw createSimulatedError('unavailable')
       return runQuery()
     },
 

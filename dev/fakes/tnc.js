@@ -1,12 +1,12 @@
 import { createKissDecoder, decodeAx25Frame, encodeAx25Frame, encodeKissFrame } from '@widepath/aprs'
 
+import { createSimulatedError } from './createSimulatedError.js'
+
 const NEARBY_DEVICES = [
   { id: '02:00:00:00:00:01', name: 'Mobilinkd TNC4', rssi: -52 },
   { id: '02:00:00:00:00:02', name: 'UV-PRO', rssi: -74 },
   { id: '02:00:00:00:00:03', name: 'PicoAPRS', rssi: -91 }
 ]
-
-const createTncError = code => Object.assign(new Error(`Simulated TNC error: ${code}`), { code })
 
 /** One simulated TNC, reachable over both transports. The members besides `ble` and `tcp` drive and inspect it. */
 export function createFakeTncTransports() {
@@ -36,8 +36,8 @@ export function createFakeTncTransports() {
   }
 
   async function write(bytes) {
-    if (!link?.isOpen) throw createTncError('linkLost')
-    if (tnc.writeErrorCode) throw createTncError(tnc.writeErrorCode)
+    if (!link?.isOpen) throw createSimulatedError('linkLost')
+    if (tnc.writeErrorCode) throw createSimulatedError(tnc.writeErrorCode)
     tnc.transmittedLines.push(...decoder.decodeChunk(bytes).map(decodeAx25Frame))
   }
 
@@ -46,7 +46,7 @@ export function createFakeTncTransports() {
     Promise.resolve().then(() => {
       if (!tnc.isScanning) return
       if (isBluetoothOn) tnc.nearbyDevices.forEach(device => onDevice(device))
-      else onError(createTncError('bluetoothOff'))
+      else onError(createSimulatedError('bluetoothOff'))
     })
     return () => {
       tnc.isScanning = false
@@ -81,7 +81,7 @@ export function createFakeTncTransports() {
     dropLink(errorCode = 'linkLost') {
       const listener = link?.listener
       link = null
-      listener?.onClose(createTncError(errorCode))
+      listener?.onClose(createSimulatedError(errorCode))
     },
     setBluetoothOn(isOn) {
       isBluetoothOn = isOn

@@ -17,11 +17,7 @@ const COMPONENT_NAMES = [
  * `id` prop or else its name, so that a test can read its props and fire its events. `refMethods` records calls on refs.
  */
 export function createTestMap() {
-  const refMethods = {
-    setCamera: jest.fn(),
-    fitBounds: jest.fn(),
-    getClusterExpansionZoom: jest.fn().mockResolvedValue(8)
-  }
+  const refMethods = { setCamera: jest.fn() }
 
   function createComponent(name) {
     return function TestMapComponent({ ref, ...props }) {

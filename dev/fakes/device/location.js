@@ -1,3 +1,5 @@
+import { createSimulatedError } from '../createSimulatedError.js'
+
 function buildFix(fields) {
   return { altitudeM: null, speedKmh: null, courseDeg: null, accuracyM: 5, fixedAt: Date.now(), ...fields }
 }
@@ -21,7 +23,7 @@ export function createFakeLocation(initialFixFields = null) {
     emitError(code) {
       fixFields = null
       watchers.forEach(watcher =>
-        watcher.onError(Object.assign(new Error(`Simulated location error ${code}`), { code }))
+        watcher.onError(createSimulatedError(code))
       )
     },
     getWatchCount: () => watchers.size

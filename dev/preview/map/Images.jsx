@@ -1,7 +1,6 @@
 import { useContext, useLayoutEffect } from 'react'
 
 import { MapContext, mountedMapViews } from './mapContext'
-import { useMapEvent } from './useMapEvent'
 
 // maplibre-gl has no mipmaps for icons: an image that is drawn far below its size would get jagged edges.
 const MAX_IMAGE_WIDTH_PT = 48
@@ -14,29 +13,23 @@ async function decodeImage({ uri, width, scale }) {
   return createImageBitmap(image, { resizeWidth, resizeQuality: 'high' })
 }
 
-/** `entry` is an image source, or `{ image, sdf }`. */
-async function addImage(mapView, name, entry) {
+async function addImage(mapView, name, source) {
   const { map, pendingImageNames } = mapView
   if (map.hasImage(name) || pendingImageNames.has(name)) return
 
-  const { image: source = entry, sdf } = entry
   pendingImageNames.add(name)
   const bitmap = await decodeImage(source)
   pendingImageNames.delete(name)
 
-  if (mountedMapViews.has(mapView)) map.addImage(name, bitmap, { pixelRatio: bitmap.width / source.width, sdf })
+  if (mountedMapViews.has(mapView)) map.addImage(name, bitmap, { pixelRatio: bitmap.width / source.width })
 }
 
-export function Images({ images = {}, onImageMissing }) {
+export function Images({ images }) {
   const mapView = useContext(MapContext)
 
   useLayoutEffect(() => {
-    Object.entries(images).forEach(([name, entry]) => addImage(mapView, name, entry))
+    Object.entries(images).forEach(([name, source]) => addImage(mapView, name, source))
   }, [mapView, images])
-
-  useMapEvent('styleimagemissing', ({ id: name }) => {
-    if (!mapView.pendingImageNames.has(name)) onImageMissing?.(name)
-  })
 
   return null
 }

@@ -1,10 +1,10 @@
-import { useContext, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react'
+import { useContext, useEffect, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Attribution } from './Attribution'
 import { buildBasemapLayers } from './basemapStyle'
 import { MapContext } from './mapContext'
-import { buildMapState, dispatchPress, getVisibleBounds } from './mapEvents'
+import { buildMapState, dispatchPress } from './mapEvents'
 import { useMapEvent } from './useMapEvent'
 import { useMapInstance } from './useMapInstance'
 
@@ -24,27 +24,9 @@ function Basemap({ styleURL, styleJSON }) {
   return null
 }
 
-function setHandlersEnabled(handlers, isEnabled) {
-  handlers.forEach(handler => (isEnabled ? handler.enable() : handler.disable()))
-}
-
-function Gestures({ scrollEnabled = true, zoomEnabled = true, rotateEnabled = true, pitchEnabled = true }) {
-  const { map } = useContext(MapContext)
-
-  useEffect(() => {
-    setHandlersEnabled([map.dragPan, map.keyboard], scrollEnabled)
-    setHandlersEnabled([map.scrollZoom, map.doubleClickZoom, map.boxZoom, map.touchZoomRotate], zoomEnabled)
-    setHandlersEnabled([map.dragRotate], rotateEnabled)
-    setHandlersEnabled([map.touchPitch], pitchEnabled)
-  }, [map, scrollEnabled, zoomEnabled, rotateEnabled, pitchEnabled])
-
-  return null
-}
-
 function Callbacks(props) {
   const mapView = useContext(MapContext)
 
-  useMapEvent('load', () => props.onDidFinishLoadingMap?.())
   useMapEvent('move', event => props.onCameraChanged?.(buildMapState(event)))
   useMapEvent('idle', event => props.onMapIdle?.(buildMapState(event)))
   useMapEvent('click', event => dispatchPress(mapView, event, props.onPress))
@@ -68,12 +50,11 @@ function useStyleLoadCallback({ styleURL, styleJSON, onDidFinishLoadingStyle }) 
   }, [style, onDidFinishLoadingStyle])
 }
 
-export function MapView({ ref, style, testID, accessibilityLabel, pointerEvents, onLayout, children, ...props }) {
+export function MapView({ style, testID, accessibilityLabel, pointerEvents, onLayout, children, ...props }) {
   const containerRef = useRef(null)
   const mapView = useMapInstance(containerRef)
 
   useStyleLoadCallback(props)
-  useImperativeHandle(ref, () => mapView && { getVisibleBounds: async () => getVisibleBounds(mapView.map) }, [mapView])
 
   return (
     <View
@@ -87,7 +68,6 @@ export function MapView({ ref, style, testID, accessibilityLabel, pointerEvents,
       {mapView && (
         <MapContext value={mapView}>
           <Callbacks {...props} />
-          <Gestures {...props} />
           <Basemap {...props} />
           {children}
         </MapContext>

@@ -1,17 +1,12 @@
 const DEFAULT_HITBOX = { width: 44, height: 44 }
 
-export function getVisibleBounds(map) {
-  const bounds = map.getBounds()
-  return [bounds.getNorthEast().toArray(), bounds.getSouthWest().toArray()]
-}
-
 /** Returns the `MapState` that @rnmapbox/maps passes to onCameraChanged and onMapIdle. */
 export function buildMapState({ target: map, originalEvent }) {
-  const [ne, sw] = getVisibleBounds(map)
+  const bounds = map.getBounds()
   return {
     properties: {
       center: map.getCenter().wrap().toArray(),
-      bounds: { ne, sw },
+      bounds: { ne: bounds.getNorthEast().toArray(), sw: bounds.getSouthWest().toArray() },
       zoom: map.getZoom(),
       heading: map.getBearing(),
       pitch: map.getPitch()

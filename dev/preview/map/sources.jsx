@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useLayoutEffect, useState } from 'react'
+import { useContext, useLayoutEffect, useState } from 'react'
 
 import { MapContext, SourceIdContext } from './mapContext'
 import { useJsonValue } from './useJsonValue'
@@ -12,30 +12,11 @@ function removeSource(map, sourceId) {
   map.removeSource(sourceId)
 }
 
-function buildSourceOptions(props) {
-  const {
-    cluster,
-    clusterRadius,
-    clusterMaxZoomLevel,
-    clusterProperties,
-    maxZoomLevel,
-    buffer,
-    tolerance,
-    lineMetrics
-  } = props
-  return {
-    cluster,
-    clusterRadius,
-    clusterMaxZoom: clusterMaxZoomLevel,
-    clusterProperties,
-    maxzoom: maxZoomLevel,
-    buffer,
-    tolerance,
-    lineMetrics
-  }
+function buildSourceOptions({ cluster, clusterRadius, clusterMaxZoomLevel, clusterProperties, tolerance }) {
+  return { cluster, clusterRadius, clusterMaxZoom: clusterMaxZoomLevel, clusterProperties, tolerance }
 }
 
-export function ShapeSource({ ref, id, shape, onPress, hitbox, children, ...props }) {
+export function ShapeSource({ id, shape, onPress, hitbox, children, ...props }) {
   const { map, pressTargets } = useContext(MapContext)
   // As on a phone, the options apply only when the source is created.
   const [options] = useState(useJsonValue(buildSourceOptions(props)))
@@ -55,14 +36,6 @@ export function ShapeSource({ ref, id, shape, onPress, hitbox, children, ...prop
     if (onPress) pressTargets.set(id, { onPress, hitbox })
     return () => pressTargets.delete(id)
   }, [pressTargets, id, onPress, hitbox])
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      getClusterExpansionZoom: cluster => map.getSource(id).getClusterExpansionZoom(cluster.properties.cluster_id)
-    }),
-    [map, id]
-  )
 
   return addedId === id && <SourceIdContext value={id}>{children}</SourceIdContext>
 }

@@ -4,15 +4,25 @@ import { useEffect, useState } from 'react'
 import { buildEmptyStyle } from './basemapStyle'
 import { mountedMapViews } from './mapContext'
 
+// Every map of the app sets rotateEnabled and pitchEnabled to false.
+function disableRotationAndPitch(map) {
+  map.dragRotate.disable()
+  map.keyboard.disableRotation()
+  map.touchZoomRotate.disableRotation()
+  map.touchPitch.disable()
+}
+
 function createMapView(container) {
   const map = new maplibre.Map({
     container,
     style: buildEmptyStyle(),
+    minZoom: 0,
     attributionControl: false,
     trackResize: false,
     // Each frame of a label fade redraws the whole map, which is slow under software rendering.
     fadeDuration: 0
   })
+  disableRotationAndPitch(map)
   const mapView = { map, pressTargets: new Map(), pendingImageNames: new Set() }
   mountedMapViews.add(mapView)
   return mapView

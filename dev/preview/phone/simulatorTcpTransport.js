@@ -1,4 +1,5 @@
-import { createDeviceError } from '../../../src/services/device/createDeviceError'
+import { createCodedError } from '@widepath/domain'
+
 import { createTransport } from '../../../src/services/tnc/createTransport'
 
 /**
@@ -11,10 +12,10 @@ export function createSimulatorTcpTransport({ kissPort }) {
     socket.binaryType = 'arraybuffer'
     socket.onopen = () => {
       if (port === kissPort) onOpen()
-      else onClose(createDeviceError('connectionRefused', `port must be ${kissPort}, received ${port}`))
+      else onClose(createCodedError('connectionRefused', `port must be ${kissPort}, received ${port}`))
     }
     socket.onmessage = event => onData(new Uint8Array(event.data))
-    socket.onclose = () => onClose(createDeviceError('linkLost', 'The WebSocket closed'))
+    socket.onclose = () => onClose(createCodedError('linkLost', 'The WebSocket closed'))
     return { write: bytes => socket.send(bytes), close: () => socket.close() }
   })
 }
