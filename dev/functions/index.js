@@ -1,11 +1,12 @@
 import { initializeApp } from 'firebase-admin/app'
 
 import { createFunctions } from '../../functions/src/createFunctions.js'
+import { LOOPBACK_HOST } from '../loopback.js'
 import { scaleTiming } from '../scaleTiming.js'
 import { createFakePurchaseVerifiers } from './fakePurchaseVerifiers.js'
 
 const { GCLOUD_PROJECT, WIDEPATH_SIMULATOR_PORT, WIDEPATH_TIME_SCALE = 1 } = process.env
-const simulatorAddress = { host: '127.0.0.1', port: Number(WIDEPATH_SIMULATOR_PORT) }
+const simulatorAddress = { host: LOOPBACK_HOST, port: Number(WIDEPATH_SIMULATOR_PORT) }
 
 // Without serviceAccountId, enqueueing a task queries the cloud metadata server.
 initializeApp({ projectId: GCLOUD_PROJECT, serviceAccountId: `emulator@${GCLOUD_PROJECT}.iam.gserviceaccount.com` })

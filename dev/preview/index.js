@@ -2,6 +2,7 @@ import { browserLocalPersistence } from 'firebase/auth'
 
 import { startApp } from '../../src/startApp'
 import { updateProfile } from '../../src/store/profile'
+import { requestRoute } from '../../src/store/runtime'
 import { updateSettings } from '../../src/store/settings'
 import { connectEmulators } from '../connectEmulators'
 import { scaleTiming } from '../scaleTiming'
@@ -28,7 +29,7 @@ async function startPreview(backendSettings) {
 
   // For acceptance tests and the browser's console.
   window.mapInspector = mapInspector
-  window.widepath = { store, services, phone, showHeadUnit, actions: { updateProfile, updateSettings } }
+  window.widepath = { store, services, phone, showHeadUnit, actions: { requestRoute, updateProfile, updateSettings } }
 }
 
 startPreview(window.backendSettings)

@@ -2,13 +2,13 @@ import { encodeAck, encodeMessage, encodeRej, normalizeStationId } from '@widepa
 
 const BEHAVIORS = ['ack', 'reject', 'reply', 'silent']
 
-/** Creates the stations that answer messages. A station that has not been set stays silent. */
+/** Creates the stations that respond to messages. A station that has not been set stays silent. */
 export function createPeers() {
   const peersById = new Map()
-  const answeredMessageKeys = new Set()
+  const repliedMessageKeys = new Set()
   let lastMsgNo = 0
 
-  /** A 'reply' peer acks, then answers with the next of `replyTexts`. An `isInternetOnly` peer has no radio. */
+  /** A 'reply' peer acks, then replies with the next of `replyTexts`. An `isInternetOnly` peer has no radio. */
   function setPeer({ stationId, behavior, replyTexts = ['Roger, 73'], isInternetOnly = false }) {
     if (!BEHAVIORS.includes(behavior)) {
       throw new RangeError(`behavior must be one of ${BEHAVIORS.join(', ')}, received ${behavior}`)
@@ -24,8 +24,8 @@ export function createPeers() {
 
   function buildReplyPayload(peer, { senderId, payload }) {
     const messageKey = `${senderId}${payload}`
-    if (peer.behavior !== 'reply' || answeredMessageKeys.has(messageKey)) return null
-    answeredMessageKeys.add(messageKey)
+    if (peer.behavior !== 'reply' || repliedMessageKeys.has(messageKey)) return null
+    repliedMessageKeys.add(messageKey)
     const text = peer.replyTexts[peer.replyCount % peer.replyTexts.length]
     peer.replyCount += 1
     lastMsgNo += 1
@@ -44,7 +44,7 @@ export function createPeers() {
 
   function clearPeers() {
     peersById.clear()
-    answeredMessageKeys.clear()
+    repliedMessageKeys.clear()
   }
 
   return { setPeer, answerPacket, clearPeers }

@@ -13,7 +13,7 @@ it.each([
   ['reject', [':Q1ABC-7  :rej18']],
   ['reply', [':Q1ABC-7  :ack18', ':Q1ABC-7  :Roger, 73{1']],
   ['silent', []]
-])('answers a numbered message with behavior "%s"', (behavior, expectedPayloads) => {
+])('responds to a numbered message with behavior "%s"', (behavior, expectedPayloads) => {
   expect(createResponder({ behavior })(':Q2DEF    :hello{18')).toEqual(expectedPayloads)
 })
 
@@ -35,6 +35,6 @@ it('does not ack an unnumbered message', () => {
   expect(createResponder({ behavior: 'ack' })(':Q2DEF    :hello')).toEqual([])
 })
 
-it.each([':Q2DEF    :ack1', ':Q3GHI    :hello{18', '>status'])('does not answer %s', payload => {
+it.each([':Q2DEF    :ack1', ':Q3GHI    :hello{18', '>status'])('does not respond to %s', payload => {
   expect(createResponder({ behavior: 'reply' })(payload)).toEqual([])
 })

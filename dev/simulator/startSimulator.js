@@ -60,7 +60,6 @@ export async function startSimulator({ ports = {}, timeScale = 1 } = {}) {
   const commands = {
     injectLines: lines => lines.forEach(line => aprsIsServer.publishLine(line)),
     injectRfLines: lines => lines.forEach(line => kissTnc.publishLine(line)),
-    injectKissBytes: kissTnc.publishBytes,
     getTransmissions: source => transmissions.filter(({ line }) => !source || line.startsWith(`${source}>`)),
     getConnections: () => ({ logins: aprsIsServer.getLogins(), kissClientCount: kissTnc.getClientCount() }),
     setPeer: peers.setPeer,

@@ -1,6 +1,5 @@
 import { simulatorClient } from '../support/backend'
 import { launchApp } from '../support/browser'
-import { openRoute } from '../support/browser/openRoute'
 
 const FREE_STATION_IDS = ['Q8FOL-1', 'Q8FOL-2', 'Q8FOL-3', 'Q8FOL-4', 'Q8FOL-5']
 const SIXTH_STATION_ID = 'Q8FOL-6'
@@ -8,7 +7,7 @@ const SIXTH_STATION_ID = 'Q8FOL-6'
 const getButton = (app, name) => app.getByRole('button', { name })
 
 async function tapFollow(app, stationId) {
-  await openRoute(app, { name: 'Station', params: { stationId } })
+  await app.openRoute({ name: 'Station', params: { stationId } })
   await getButton(app, 'Follow').tap()
 }
 

@@ -2,7 +2,7 @@ import { simulatorClient } from '../support/backend'
 import { launchApp } from '../support/browser'
 import { waitUntil } from '../support/waitUntil'
 
-// Each test has its own stretch of road, 20 minutes of arc apart, north of 25° N.
+// Each test uses its own latitude, 20 minutes of arc apart, north of 25° N.
 function reportPosition({ stationId, latMinutes }, lonMinutes, comment = '') {
   const line = `${stationId}>APRS,TCPIP*:!25${latMinutes}.00N/010${lonMinutes}.00E>090/043${comment}`
   return simulatorClient.injectLines([line])
@@ -22,7 +22,7 @@ function waitForCameraLon(app, expectedLon) {
 }
 
 describe('following a moving station', () => {
-  it('keeps it centred and draws its trail', async () => {
+  it('keeps it centered and draws its trail', async () => {
     const vehicle = { stationId: 'Q4MOV-1', latMinutes: 10 }
     const app = await followVehicle(vehicle)
 
@@ -32,7 +32,7 @@ describe('following a moving station', () => {
     expect(await app.map.waitForFeature({ isLine: true })).toMatchObject({ sourceId: 'trails' })
   })
 
-  it('leaves the camera alone after a pan', async () => {
+  it('does not move the camera after a pan', async () => {
     const vehicle = { stationId: 'Q4MOV-2', latMinutes: 30 }
     const app = await followVehicle(vehicle)
     await app.map.moveCamera({ lon: 10.27 })

@@ -1,10 +1,17 @@
 import { simulatorClient } from '../support/backend'
 import { launchApp } from '../support/browser'
 
-const launchWithoutLocation = () => launchApp({ permissions: { location: 'blocked' } })
+async function launchWithoutLocation() {
+  const app = await launchApp({ permissions: { location: 'blocked' }, settings: { hasCompletedOnboarding: false } })
+  await app.getByRole('button', { name: 'Continue' }).tap()
+  await expect(app.getByText('Light or dark?')).toBeVisible()
+  await app.getByRole('button', { name: 'Continue' }).tap()
+  await app.getByRole('button', { name: 'Not now' }).tap()
+  return app
+}
 
 describe('a fresh install with location denied', () => {
-  it('opens on station symbols, without a centre button', async () => {
+  it('opens on station symbols, without a center button', async () => {
     const app = await launchWithoutLocation()
 
     await app.map.waitForFeature({ isMuted: false, stationCount: undefined })

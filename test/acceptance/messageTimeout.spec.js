@@ -1,23 +1,35 @@
-import { simulatorClient } from '../support/backend'
-import {
-  fetchTransmittedLines,
-  launchOperatorApp,
-  openConversation,
-  sendMessage
-} from '../support/messages/conversationDriver'
+import { getBackendSettings, simulatorClient } from '../support/backend'
+import { launchOperatorApp, openConversation, sendMessage } from '../support/messages/conversationDriver'
 
-it('fails after 3 retries without an ack, and delivers on Retry', async () => {
-  const app = await launchOperatorApp('Q7TMO')
-  await openConversation(app, 'Q7PRD')
-  const retryButton = app.getByRole('button', { name: /No answer after 4 tries · Retry$/ })
+const ACK_TIMEOUT_MS = 210_000 * getBackendSettings().timeScale
 
+const getRetryButton = app => app.getByRole('button', { name: /No answer after 4 tries · Retry$/ })
+
+async function sendToSilentPeer({ callsign, peer }) {
+  const app = await launchOperatorApp(callsign)
+  await openConversation(app, peer)
   await sendMessage(app, 'test')
+  return app
+}
 
-  await expect(retryButton).toBeVisible()
-  expect(await fetchTransmittedLines('Q7TMO-7')).toEqual(Array(4).fill('Q7TMO-7>APZWDP,TCPIP*::Q7PRD    :test{1'))
+describe('a message that the peer never acks', () => {
+  it('fails after 3 retries and the ack timeout, and offers Retry', async () => {
+    const app = await sendToSilentPeer({ callsign: 'Q7TMO', peer: 'Q7PRD' })
 
-  await simulatorClient.setPeer({ stationId: 'Q7PRD', behavior: 'ack' })
-  await retryButton.tap()
+    await expect(getRetryButton(app)).toBeVisible()
 
-  await expect(app.getByText(/ · Delivered$/)).toBeVisible()
+    const transmissions = await simulatorClient.getTransmissions('Q7TMO-7')
+    expect(transmissions).toMatchObject(Array(4).fill({ line: 'Q7TMO-7>APZWDP,TCPIP*::Q7PRD    :test{1' }))
+    expect(Date.now() - transmissions[0].receivedAt).toBeGreaterThanOrEqual(ACK_TIMEOUT_MS)
+  })
+
+  it('is delivered on Retry once the peer acks', async () => {
+    const app = await sendToSilentPeer({ callsign: 'Q7RTY', peer: 'Q7PRH' })
+    await expect(getRetryButton(app)).toBeVisible()
+    await simulatorClient.setPeer({ stationId: 'Q7PRH', behavior: 'ack' })
+
+    await getRetryButton(app).tap()
+
+    await expect(app.getByText(/ · Delivered$/)).toBeVisible()
+  })
 })

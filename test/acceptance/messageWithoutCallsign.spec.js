@@ -1,11 +1,11 @@
 import { simulatorClient } from '../support/backend'
 import { launchApp } from '../support/browser'
-import { openRoute } from '../support/browser/openRoute'
 
 it('leads from Message on a station to the Profile, and sends nothing', async () => {
-  await simulatorClient.injectLines(['Q7NCA-9>APRS,TCPIP*:=3752.00N/12216.00W>on the bridge'])
   const app = await launchApp()
-  await openRoute(app, { name: 'Station', params: { stationId: 'Q7NCA-9' } })
+  await app.map.moveCamera({ lat: 62.5, lon: 8.25, zoom: 10 })
+  await simulatorClient.injectLines(['Q7NCA-9>APRS,TCPIP*:=6230.00N/00815.00E>on the pass'])
+  await app.map.tapFeature({ id: 'Q7NCA-9' })
 
   await app.getByRole('button', { name: 'Message' }).tap()
   await expect(app.getByText('Add your callsign first')).toBeVisible()

@@ -1,6 +1,6 @@
 import { simulatorClient } from '../support/backend'
 import { GRANTED_PERMISSIONS, launchApp } from '../support/browser'
-import { openRoute } from '../support/browser/openRoute'
+import { openConversation, sendMessage } from '../support/messages/conversationDriver'
 import { connectToSimulatorTnc, waitForKissClient } from '../support/tnc/connectToSimulatorTnc'
 import { waitUntil } from '../support/waitUntil'
 
@@ -62,17 +62,16 @@ describe('a cold start with a TNC and Firebase unreachable', () => {
   it('delivers a message that the peer acks', async () => {
     await simulatorClient.setPeer({ stationId: 'Q5VAL-9', behavior: 'ack' })
     const app = await launchOffGrid()
-    await openRoute(app, { name: 'Conversation', params: { peer: 'Q5VAL-9' } })
+    await openConversation(app, 'Q5VAL-9')
 
-    await app.getByRole('textbox', { name: 'Message' }).fill('Down by six')
-    await app.getByRole('button', { name: 'Send' }).tap()
+    await sendMessage(app, 'Down by six')
 
     await expect(app.getByText(/Delivered/)).toBeVisible()
   })
 
   it('shows and acks a received message', async () => {
     const app = await launchOffGrid()
-    await openRoute(app, { name: 'Conversation', params: { peer: 'Q5VAL-9' } })
+    await openConversation(app, 'Q5VAL-9')
 
     await simulatorClient.injectRfLines(['Q5VAL-9>APRS::Q5OFF-7  :Storm from the west{42'])
 

@@ -1,7 +1,7 @@
 import { simulatorClient } from '../support/backend'
 import { launchApp } from '../support/browser'
 
-async function restartOfflineAfterHearing({ stationId, lonDeg }) {
+async function restartOfflineWithStation({ stationId, lonDeg }) {
   const app = await launchApp()
   await app.map.moveCamera({ lat: -22.5, lon: lonDeg, zoom: 10 })
   await simulatorClient.injectLines([`${stationId}>APRS,TCPIP*:!2230.00S/0${lonDeg}00.00E-desert camp`])
@@ -12,8 +12,8 @@ async function restartOfflineAfterHearing({ stationId, lonDeg }) {
 }
 
 describe('a restart without network', () => {
-  it('shows the last view with its stations greyed under the Offline chip', async () => {
-    const app = await restartOfflineAfterHearing({ stationId: 'Q4OFF-1', lonDeg: 20 })
+  it('shows the last view with its stations grayed under the Offline chip', async () => {
+    const app = await restartOfflineWithStation({ stationId: 'Q4OFF-1', lonDeg: 20 })
 
     await app.map.tapFeature({ id: 'Q4OFF-1', isMuted: true })
 
@@ -21,8 +21,8 @@ describe('a restart without network', () => {
     await expect(app.getByRole('button', { name: 'Connection: Offline' })).toBeVisible()
   })
 
-  it('restores their colour when the network returns', async () => {
-    const app = await restartOfflineAfterHearing({ stationId: 'Q4OFF-2', lonDeg: 22 })
+  it('restores their color when the network returns', async () => {
+    const app = await restartOfflineWithStation({ stationId: 'Q4OFF-2', lonDeg: 22 })
     await app.map.waitForFeature({ id: 'Q4OFF-2', isMuted: true })
 
     await app.phone.setConnected(true)

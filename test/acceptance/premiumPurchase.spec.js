@@ -1,10 +1,9 @@
 import { getAdminFirestore } from '../support/backend'
 import { launchApp } from '../support/browser'
-import { openRoute } from '../support/browser/openRoute'
 
 async function launchAndSubscribe() {
   const app = await launchApp()
-  await openRoute(app, { name: 'Settings' })
+  await app.openRoute({ name: 'Settings' })
   await app.getByText('Free plan').tap()
   await app.getByText('Monthly').tap()
   await app.getByRole('button', { name: 'Subscribe for $2.99 a month' }).tap()
@@ -32,7 +31,7 @@ describe('a purchase without a callsign', () => {
 
     await app.phone.setConnected(false)
     await app.restart()
-    await openRoute(app, { name: 'Settings' })
+    await app.openRoute({ name: 'Settings' })
 
     await expect(app.getByText('Premium is active')).toBeVisible()
   })

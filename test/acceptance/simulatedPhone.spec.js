@@ -21,7 +21,7 @@ describe('simulated phone', () => {
     const app = await launchApp({ isConnected: false })
 
     await app.phone.setConnected(true)
-    await app.restart()
+    await expect(app.getByRole('button', { name: 'Connection: Internet' })).toBeVisible()
 
     expect(await app.page.evaluate(searchStations)).toEqual({ stationIds: ['QK6TRV-9'] })
   })

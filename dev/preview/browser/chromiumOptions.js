@@ -22,7 +22,8 @@ function listCandidatePaths({ CHROMIUM_PATH, PATH = '' }) {
 /** Returns Playwright's launch options for the installed Chromium. */
 export function getChromiumOptions() {
   const executablePath = listCandidatePaths(process.env).find(existsSync)
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium not found: put chromium on PATH, or set CHROMIUM_PATH to its executable.')
+  }
   return { executablePath, args: CHROMIUM_ARGUMENTS }
 }

@@ -1,14 +1,14 @@
-import { waitUntil, waitUntilSettled } from './waitUntilSettled'
+import { waitUntil, waitUntilIdle } from './waitUntilIdle'
 import { i18n } from '../../../src/i18n'
 import { requestRoute } from '../../../src/store/runtime'
 
-// Text that is no translation key, such as a callsign, stands for itself.
+// Text that is not a translation key, such as a callsign, is used literally.
 function resolveName(keyOrText, values) {
   return i18n.exists(keyOrText, values) ? i18n.t(keyOrText, values) : keyOrText
 }
 
 async function performGesture(gestureName, ...gestureArguments) {
-  await waitUntilSettled()
+  await waitUntilIdle()
   await window.performGesture(gestureName, gestureArguments)
 }
 
@@ -20,7 +20,7 @@ export function createSceneControls({ store, services }) {
 
     async navigate(name, params) {
       store.dispatch(requestRoute({ name, params }))
-      await waitUntilSettled()
+      await waitUntilIdle()
     },
 
     disconnectNetwork() {
@@ -31,7 +31,7 @@ export function createSceneControls({ store, services }) {
       services.network.setValue(false)
     },
 
-    waitForState: isConditionMet => waitUntil(isConditionMet, store.getState),
+    waitForState: isConditionMet => waitUntil(() => isConditionMet(store.getState())),
     waitForText: (key, values) => performGesture('waitForText', resolveName(key, values)),
     tap: (key, values) => performGesture('tap', resolveName(key, values)),
     longPress: (key, values) => performGesture('longPress', resolveName(key, values)),

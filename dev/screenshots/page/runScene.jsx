@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native'
 
 import { createSceneControls } from './createSceneControls'
-import { waitUntilSettled } from './waitUntilSettled'
+import { waitUntilIdle } from './waitUntilIdle'
 import { LANGUAGE_NAMES } from '../../../src/i18n'
 import { startApp } from '../../../src/startApp'
 import { checkPermissions } from '../../../src/store/permissions'
@@ -60,9 +60,9 @@ export async function runScene(scene, { language, fontScale }) {
   applyFontScale(fontScale)
   const { Root = App } = scene
   await renderRoot(() => <Root store={store} services={services} />)
-  await waitUntilSettled()
+  await waitUntilIdle()
   if (!scene.act) return
 
   await scene.act(controls)
-  await waitUntilSettled()
+  await waitUntilIdle()
 }

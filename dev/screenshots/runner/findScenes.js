@@ -15,7 +15,8 @@ export async function findScenes(scenePage, nameFilters) {
   const scenes = await scenePage.listScenes(areas)
 
   const matchingScenes = scenes.filter(scene => matchesFilters(scene, nameFilters))
-  if (matchingScenes.length === 0)
+  if (matchingScenes.length === 0) {
     throw new Error(`No scene matches "${nameFilters.join(' ')}". Areas: ${areas.join(', ')}`)
+  }
   return matchingScenes
 }

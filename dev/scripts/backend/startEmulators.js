@@ -60,7 +60,7 @@ export async function startEmulators({ settings, emulators, logPath, signal }) {
   await waitUntilReadyOrExited(cli, workDirectory, signal)
   const javaProcessIds = isRunning(cli) ? await fetchJavaProcessIds(settings) : []
 
-  // A clean shutdown waits 60 s for the running relay task, and the emulators hold nothing worth saving.
+  // A clean shutdown waits 60 s for the running relay task, and the emulators' data is temporary.
   async function stop() {
     for (const processId of [cli.pid, ...javaProcessIds]) killProcessGroup(processId)
     await exitPromise

@@ -34,7 +34,7 @@ describe('login', () => {
     expect(client.lines).toContain('# logresp Q1IAB-7 verified, server QSIM')
   })
 
-  it.each([-1, 12345])('leaves passcode %i unverified', async passcode => {
+  it.each([-1, 12345])('does not verify passcode %i', async passcode => {
     const client = await logInAprsIsClient(address, { stationId: 'Q1IAB', passcode })
 
     expect(client.lines).toContain('# logresp Q1IAB unverified, server QSIM')

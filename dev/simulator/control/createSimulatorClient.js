@@ -1,7 +1,6 @@
 const COMMAND_NAMES = [
   'injectLines',
   'injectRfLines',
-  'injectKissBytes',
   'getTransmissions',
   'getConnections',
   'setPeer',

@@ -4,7 +4,7 @@ const TICK_INTERVAL_MS = 250
 // Bounds the burst of packets after the computer resumes from suspension.
 const MAX_BACKLOG_MS = MINUTE_MS
 
-/** Transmits the packets of `world` as they become due, and lets its peers answer messages. */
+/** Transmits the packets of `world` as they become due, and registers its peers. */
 export function startWorldFeed(simulator, world) {
   let lastTickAt = Date.now()
 

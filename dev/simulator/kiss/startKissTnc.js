@@ -15,14 +15,14 @@ export async function startKissTnc({ port, onTransmission }) {
 
   const listener = await listenOnLoopback(createServer({ noDelay: true }, handleConnection), port)
 
-  function publishBytes(bytes) {
-    listener.sockets.forEach(socket => socket.write(Uint8Array.from(bytes)))
+  function publishLine(line) {
+    const kissFrame = encodeKissFrame(encodeAx25Frame(line))
+    listener.sockets.forEach(socket => socket.write(kissFrame))
   }
 
   return {
     port: listener.port,
-    publishBytes,
-    publishLine: line => publishBytes(encodeKissFrame(encodeAx25Frame(line))),
+    publishLine,
     getClientCount: () => listener.sockets.size,
     dropConnections: listener.dropConnections,
     stop: listener.stop

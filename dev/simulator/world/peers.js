@@ -1,4 +1,4 @@
-/** The stations that answer messages. Every other station stays silent. */
+/** The stations that respond to messages. Every other station stays silent. */
 export const PEERS = [
   {
     stationId: 'QK6TRV-9',

@@ -1,8 +1,6 @@
 import { getBackendSettings } from './backendSettings.js'
 import { createSimulatorClient } from '../../../dev/simulator/control/createSimulatorClient.js'
 
-export { connectAdminApp } from '../../../dev/scripts/backend/connectAdminApp.js'
-export { startSimulator } from '../../../dev/simulator/startSimulator.js'
 export { getBackendSettings } from './backendSettings.js'
 export { createAdminFirestore, createClientApp, createIsolatedProjectId, getAdminFirestore } from './firebaseApps.js'
 

@@ -23,6 +23,12 @@ function applyInitialState({ settings, profile }) {
   if (profile) store.dispatch(actions.updateProfile(profile))
 }
 
+// Runs in the page.
+function dispatchRouteRequest(route) {
+  const { store, actions } = window.widepath
+  store.dispatch(actions.requestRoute(route))
+}
+
 /**
  * Starts a fresh install of the app on the test backend, past onboarding unless `settings` says otherwise.
  * `phoneState` has any of `permissions`, `position`, `isConnected` and `device`.
@@ -40,6 +46,9 @@ export async function launchApp({ settings, profile, ...phoneState } = {}) {
     getByRole: (role, options) => page.getByRole(role, { exact: true, ...options }),
     getByLabel: label => restrictToActiveScreen(page.getByLabel(label, { exact: true })),
     getByText: text => restrictToActiveScreen(page.getByText(text, { exact: true })),
+
+    /** Opens the screen `{ name, params }` without navigating to it through the UI. */
+    openRoute: route => page.evaluate(dispatchRouteRequest, route),
 
     /** A user ends an app from the task switcher, so it is in the background by then. */
     async restart() {

@@ -3,8 +3,8 @@ import { chromium } from 'playwright-core'
 import { collectConsoleErrors } from '../../../dev/preview/browser/collectConsoleErrors.js'
 import { PHONE_CONTEXT_OPTIONS } from '../../../dev/preview/browser/phoneContextOptions.js'
 import { PHONE_STATE_KEY } from '../../../dev/preview/phone/createPhoneState.js'
+import { WAIT_TIMEOUT_MS } from '../waitUntil.js'
 
-const ACTION_TIMEOUT_MS = 60_000
 // Chromium and Firestore log every failed request, and tests disconnect the network on purpose.
 const NETWORK_ERROR_PATTERN =
   /^Failed to load resource|^WebSocket connection|@firebase\/firestore.*(transport errored|Could not reach|RPC)/s
@@ -25,7 +25,7 @@ export async function openPhonePage(phoneState) {
     baseURL: previewUrl,
     storageState: buildStorageState(previewUrl, phoneState)
   })
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS)
+  page.setDefaultTimeout(WAIT_TIMEOUT_MS)
   openPages.push({ page, drainConsoleErrors: collectConsoleErrors(page) })
   return page
 }

@@ -24,7 +24,7 @@ export function waitForBatch() {
   return jest.advanceTimersByTimeAsync(BATCH_INTERVAL_MS)
 }
 
-/** Leaves the store as it is after the user has moved the map to `viewport`. */
+/** Dispatches the actions of a gesture that moves the map to `viewport`. */
 export function chooseViewport(store, viewport) {
   store.dispatch(unlockCamera())
   store.dispatch(setViewport(viewport))

@@ -2,7 +2,6 @@ import { computePasscode } from '@widepath/aprs'
 
 import { simulatorClient } from '../backend'
 import { GRANTED_PERMISSIONS, launchApp } from '../browser'
-import { openRoute } from '../browser/openRoute'
 
 /** Launches the app as `callsign`-7, who may transmit. */
 export function launchOperatorApp(callsign) {
@@ -10,7 +9,7 @@ export function launchOperatorApp(callsign) {
   return launchApp({ profile, permissions: GRANTED_PERMISSIONS })
 }
 
-export const openConversation = (app, peer) => openRoute(app, { name: 'Conversation', params: { peer } })
+export const openConversation = (app, peer) => app.openRoute({ name: 'Conversation', params: { peer } })
 
 export const typeMessage = (app, text) => app.getByRole('textbox', { name: 'Message' }).fill(text)
 

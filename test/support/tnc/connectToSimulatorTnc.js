@@ -1,5 +1,4 @@
 import { getBackendSettings, simulatorClient } from '../backend'
-import { openRoute } from '../browser/openRoute'
 import { waitUntil } from '../waitUntil'
 
 export function waitForKissClient() {
@@ -9,7 +8,7 @@ export function waitForKissClient() {
 /** Enters the address of the simulator's TCP KISS TNC on the Radio screen, and returns to the previous screen. */
 export async function connectToSimulatorTnc(app) {
   const { host, kissPort } = getBackendSettings()
-  await openRoute(app, { name: 'Radio' })
+  await app.openRoute({ name: 'Radio' })
   await app.getByRole('radio', { name: 'Network' }).tap()
   await app.getByLabel('Host').fill(`${host}:${kissPort}`)
   await app.getByRole('button', { name: 'Connect' }).tap()

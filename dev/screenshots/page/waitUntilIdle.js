@@ -10,26 +10,23 @@ function waitForNextPoll() {
   return new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), POLL_INTERVAL_MS))
 }
 
-/** Resolves once `isConditionMet` returns a truthy value for the result of `getArgument`, which is optional. */
-export async function waitUntil(isConditionMet, getArgument) {
+/** Resolves once `isConditionMet` returns a truthy value. */
+export async function waitUntil(isConditionMet) {
   const timeoutSignal = AbortSignal.timeout(CONDITION_TIMEOUT_MS)
-  while (!isConditionMet(getArgument?.())) {
-    if (timeoutSignal.aborted) throw new Error(`Still false after ${CONDITION_TIMEOUT_MS} ms: ${isConditionMet}`)
+  while (!isConditionMet()) {
+    if (timeoutSignal.aborted) throw new Error(`Condition not met within ${CONDITION_TIMEOUT_MS} ms: ${isConditionMet}`)
     await waitForNextPoll()
   }
 }
 
 /** Resolves once the visible maps are drawn and the document has stopped changing. */
-export async function waitUntilSettled() {
+export async function waitUntilIdle() {
   let unchangedPollCount = 0
   const observer = new MutationObserver(() => (unchangedPollCount = 0))
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true })
 
-  for (
-    let pollCount = 0;
-    pollCount < MAX_ANIMATION_POLL_COUNT && unchangedPollCount < UNCHANGED_POLL_COUNT;
-    pollCount++
-  ) {
+  for (let pollIndex = 0; pollIndex < MAX_ANIMATION_POLL_COUNT; pollIndex++) {
+    if (unchangedPollCount >= UNCHANGED_POLL_COUNT) break
     unchangedPollCount = mapInspector.isIdle() ? unchangedPollCount + 1 : 0
     await waitForNextPoll()
     await waitUntil(mapInspector.isIdle)
