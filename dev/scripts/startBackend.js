@@ -4,20 +4,18 @@ import { assertPrerequisites } from './backend/assertPrerequisites.js'
 import { startEmulators } from './backend/startEmulators.js'
 import { startRelay } from './backend/startRelay.js'
 import { stopComponents } from './stopComponents.js'
-import { startWorldFeed } from '../simulator/feeds/startWorldFeed.js'
 import { startSimulator } from '../simulator/startSimulator.js'
-import { createWorld } from '../simulator/world/index.js'
 
 const INTERNAL_PORT_NAMES = ['tasksPort', 'eventarcPort', 'hubPort', 'loggingPort', 'websocketPort']
 
 /**
  * Starts the simulator, the Firebase emulators and the relay, on free loopback ports unless `ports` names them.
- * `isPopulated` adds the simulated stations and their history. `signal` cancels the start of the emulators.
+ * `history` lists the `{ line, receivedAt }` to store first. `signal` cancels the start of the emulators.
  */
 export async function startBackend({
   ports,
   timeScale = 1,
-  isPopulated = false,
+  history = [],
   emulators = ['auth', 'firestore', 'functions'],
   isRelayStarted = emulators.includes('functions'),
   logPath,
@@ -31,9 +29,7 @@ export async function startBackend({
 
   try {
     components.push(await startEmulators({ settings, emulators, logPath, signal }))
-    const world = isPopulated ? createWorld({ startedAt: Date.now() }) : null
-    if (isRelayStarted) await startRelay(settings, world?.getHistory() ?? [])
-    if (world) components.push(startWorldFeed(simulator, world))
+    if (isRelayStarted) await startRelay(settings, history)
   } catch (error) {
     await stopComponents(components)
     throw error

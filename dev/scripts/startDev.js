@@ -5,6 +5,8 @@ import { DEV_BACKEND_PORTS, METRO_PORT, PREVIEW_PORT } from '../devSettings.js'
 import { startPreviewServer } from '../preview/server/startPreviewServer.js'
 import { startReplayFeed } from '../simulator/feeds/startReplayFeed.js'
 import { startUpstreamFeed } from '../simulator/feeds/startUpstreamFeed.js'
+import { startWorldFeed } from '../simulator/feeds/startWorldFeed.js'
+import { createWorld } from '../simulator/world/index.js'
 import { TEST_LOGIN } from '../testLogins.js'
 import { assertPortsFree } from './devStack/assertPortsFree.js'
 import { parseFeedOptions } from './devStack/parseFeedOptions.js'
@@ -32,12 +34,13 @@ Widepath is running. Ctrl-C stops it.
 async function startComponents(components, signal) {
   const { replay, upstream } = parseFeedOptions(process.argv.slice(2), process.env)
   const captureBytes = replay && readFileSync(replay.capturePath)
+  const world = replay || upstream ? null : createWorld({ startedAt: Date.now() })
   await assertPortsFree([...Object.values(DEV_BACKEND_PORTS), METRO_PORT, PREVIEW_PORT])
 
   console.log('Starting the simulator, the Firebase emulators and the relay…')
   const backend = await startBackend({
     ports: DEV_BACKEND_PORTS,
-    isPopulated: !replay && !upstream,
+    history: world?.getHistory(),
     logPath: `${LOG_DIRECTORY}/emulators.log`,
     signal
   })
@@ -45,6 +48,7 @@ async function startComponents(components, signal) {
   components.push(backend)
   signal.throwIfAborted()
   components.push(await startScheduler(settings))
+  if (world) components.push(startWorldFeed(simulator, world))
   if (replay) components.push(startReplayFeed(simulator, { captureBytes, linesPerSecond: replay.linesPerSecond }))
   if (upstream) components.push(startUpstreamFeed(simulator, upstream))
 

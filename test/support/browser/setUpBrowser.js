@@ -4,13 +4,15 @@ import tearDownBrowser from './tearDownBrowser.js'
 import { LOOPBACK_HOST } from '../../../dev/loopback.js'
 import { getChromiumOptions } from '../../../dev/preview/browser/chromiumOptions.js'
 import { startPreviewServer } from '../../../dev/preview/server/startPreviewServer.js'
+import { createWorld } from '../../../dev/simulator/world/index.js'
 import { startTestBackend } from '../backend/setUpBackend.js'
 
 async function startComponents(components) {
   const browserServer = await chromium.launchServer({ ...getChromiumOptions(), host: LOOPBACK_HOST })
   components.push({ stop: () => browserServer.close() })
 
-  const backend = await startTestBackend({ isPopulated: true })
+  // The simulated stations do not transmit, so only a test's own packets change the map.
+  const backend = await startTestBackend({ history: createWorld({ startedAt: Date.now() }).getHistory() })
   components.push(backend)
 
   const previewServer = await startPreviewServer({ backendSettings: backend.settings, isRebuiltOnReload: false })
