@@ -22,9 +22,7 @@ export function createFakeLocation(initialFixFields = null) {
     },
     emitError(code) {
       fixFields = null
-      watchers.forEach(watcher =>
-        watcher.onError(createSimulatedError(code))
-      )
+      watchers.forEach(watcher => watcher.onError(createSimulatedError(code)))
     },
     getWatchCount: () => watchers.size
   }
