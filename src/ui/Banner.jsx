@@ -7,7 +7,7 @@ import { COLORS_BY_TONE } from './tones'
 import { Touchable } from './Touchable'
 
 /** An inline status message. With an `action`, `{ label, onPress }`, the whole banner is a button. */
-export function Banner({ icon, message, tone = 'info', action, style }) {
+export function Banner({ icon, message, tone = 'info', action, style, ...containerProps }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const { background, foreground } = COLORS_BY_TONE[tone]
@@ -18,6 +18,7 @@ export function Banner({ icon, message, tone = 'info', action, style }) {
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
       onPress={action?.onPress}
+      {...containerProps}
     >
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.texts}>
@@ -25,12 +26,14 @@ export function Banner({ icon, message, tone = 'info', action, style }) {
           {message}
         </Text>
         {action && (
-          <Text variant="button" color={foreground}>
-            {action.label}
-          </Text>
+          <View style={styles.action}>
+            <Text variant="button" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+            <Icon name="chevron-right" size={20} color={foreground} />
+          </View>
         )}
       </View>
-      {action && <Icon name="chevron-right" color={foreground} />}
     </Container>
   )
 }
@@ -45,5 +48,7 @@ const createStyles = ({ space, sizes }) => ({
     paddingVertical: space * 1.5,
     borderRadius: sizes.cardRadius
   },
-  texts: { flex: 1, gap: space / 4 }
+  texts: { flex: 1, gap: space / 2 },
+  action: { flexDirection: 'row', alignItems: 'center' },
+  actionLabel: { flexShrink: 1 }
 })

@@ -12,15 +12,17 @@ const HANDLE_HIT_SLOP_PT = 22
 
 /**
  * A sheet that a downward swipe, Android's back button or a tap on its handle or backdrop dismisses.
- * Without `hasBackdrop`, the screen above the sheet stays interactive.
+ * Without `hasBackdrop`, the screen above the sheet stays interactive. With a `panelFrame`,
+ * `{ top, left, width, maxHeight }`, it floats there instead of being attached to the bottom edge.
  */
-export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout, children }) {
+export function BottomSheet({ isVisible, hasBackdrop = true, panelFrame, onDismiss, onLayout, children }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const { width, height } = useSafeAreaFrame()
   // react-native-modal treats a duration of 0 as unset.
   const durationMs = useIsMotionReduced() ? 1 : ANIMATION_DURATION_MS
+  const positionStyle = panelFrame ? [styles.panel, panelFrame] : { paddingBottom: bottom }
   return (
     <Portal>
       <Modal
@@ -46,7 +48,7 @@ export function BottomSheet({ isVisible, hasBackdrop = true, onDismiss, onLayout
           accessibilityViewIsModal={hasBackdrop}
           onAccessibilityEscape={onDismiss}
           onLayout={onLayout}
-          style={[styles.sheet, { paddingBottom: bottom }]}
+          style={[styles.sheet, positionStyle]}
         >
           <Pressable
             role="button"
@@ -74,6 +76,7 @@ const createStyles = ({ colors, space, sizes, floatingShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow
   },
+  panel: { position: 'absolute', borderRadius: sizes.sheetRadius },
   handle: {
     alignSelf: 'center',
     width: space * 4.5,

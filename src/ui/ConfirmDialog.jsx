@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Dialog } from './Dialog'
 
-/** Asks before an action. `onDismiss` is called for either choice, before `onConfirm`. */
+/** Requests confirmation of an action. `onDismiss` is called for either choice, before `onConfirm`. */
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel,

@@ -1,10 +1,9 @@
-import { ScrollView, View } from 'react-native'
-
 import { useStyles } from '../styles'
 import { BottomSheet } from './BottomSheet'
 import { Callsign } from './Callsign'
 import { ListRow } from './ListRow'
 import { RadioRow } from './RadioRow'
+import { SheetScrollView } from './SheetScrollView'
 import { Text } from './Text'
 
 /** A sheet with scrolling content under a `title`, or under the callsign `stationId`. */
@@ -20,10 +19,7 @@ export function MenuSheet({ title, stationId, children, ...sheetProps }) {
       {Boolean(stationId) && (
         <Callsign role="heading" stationId={stationId} variant="callsignLarge" style={styles.title} />
       )}
-      <ScrollView>
-        {/* A touch that reaches react-native-modal's pan responder blocks native scrolling. */}
-        <View onStartShouldSetResponder={() => true}>{children}</View>
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
     </BottomSheet>
   )
 }

@@ -2,7 +2,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { useStyles } from '../styles'
 
-// Leaves room for the error text under the focused field.
+// Reserves space for the error text under the focused field.
 const KEYBOARD_CLEARANCE = 72
 
 /** Scrolling screen content that keeps the focused field above the keyboard. */

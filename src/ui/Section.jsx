@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useStyles } from '../styles'
 import { Text } from './Text'
 
-/** A titled group. Rows bring their own margins; set `isPadded` for any other content. */
+/** A titled group. Rows have their own margins; set `isPadded` for any other content. */
 export function Section({ title, isPadded = false, children }) {
   const styles = useStyles(createStyles)
   return (

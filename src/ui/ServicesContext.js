@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react'
 
 export const ServicesContext = createContext(null)
 
-/** Returns the services that the entry point handed in. Components need it mainly for `map`; prefer a thunk. */
+/** Returns the services that the entry point injected. Components need it mainly for `map`; prefer a thunk. */
 export function useServices() {
   return useContext(ServicesContext)
 }

@@ -6,13 +6,13 @@ import { failStationQueries } from '../../fakes/failStationQueries'
 const FOLLOWED_ROUTE = { name: 'Tabs', params: { screen: 'Lists', params: { screen: 'Followed' } } }
 const FOLLOWED_IDS = ['QK6TRV-9', 'QD6HAB-11', 'QW6MAR-13', 'QB6OLD', 'QZ9ZZZ-1']
 
-async function hearStationByRadio({ store, services }) {
+async function receiveRfStation({ store, services }) {
   await connectFakeTnc(store)
   services.tnc.receiveLine('QS6SUM-7>APRS,WIDE1-1:=3753.00N/12213.30W[On the summit, calling CQ on 146.520')
 }
 
 export const scenes = [
-  { name: 'nearby', tab: 'Lists', arrange: hearStationByRadio },
+  { name: 'nearby', tab: 'Lists', arrange: receiveRfStation },
   {
     name: 'radius',
     tab: 'Lists',
@@ -40,7 +40,7 @@ export const scenes = [
   {
     name: 'offline',
     tab: 'Lists',
-    arrange: hearStationByRadio,
+    arrange: receiveRfStation,
     async act({ waitForText, disconnectNetwork }) {
       await waitForText('QE6GW-10')
       disconnectNetwork()

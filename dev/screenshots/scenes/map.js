@@ -6,12 +6,14 @@ import {
   selectMapStatus,
   selectViewport,
   setMapFilter,
+  showFollowedOnMap,
   showStationOnMap
 } from '../../../src/store/map'
 import { selectStationById } from '../../../src/store/stations'
 import { connectFakeTnc, TCP_TNC_CONFIG } from '../../fakes/connectFakeTnc'
 import { OPERATOR_PROFILE } from '../../preview/phone/presets'
 
+const TEAM_IDS = ['QK6TRV-9', 'QT6VAN-9', 'QG6HKE-7']
 const RF_LINES = [
   'QK6TRV-9>APRS,QN6DBL-3*:!3747.80N/12215.50W>315/046/A=000210Northbound, listening on 146.520',
   'QN6DBL-3>APRS:!3752.90ND12204.85W#Ridge digipeater, solar',
@@ -67,13 +69,23 @@ export const scenes = [
     act: controls => selectStation(controls, 'QK6TRV-9')
   },
   { name: 'noLocation', permissions: { location: 'blocked' }, act: waitForStations },
-  { name: 'world', stations: 'world', act: controls => moveMap(controls, { lat: 45, lon: 10, zoom: 2.5 }) },
+  { name: 'world', act: controls => moveMap(controls, { lat: 45, lon: 10, zoom: 2.5 }) },
   { name: 'layers', act: ({ tap }) => tap('map.filter.button') },
   {
     name: 'weatherOnly',
     arrange: ({ store }) => store.dispatch(setMapFilter('weather')),
     act: controls => moveMap(controls, { zoom: 7 })
   },
+  {
+    name: 'followedOnly',
+    arrange: ({ store }) => TEAM_IDS.forEach(stationId => store.dispatch(addFollow(stationId))),
+    async act(controls) {
+      await waitForStations(controls)
+      controls.store.dispatch(showFollowedOnMap())
+    }
+  },
+  { name: 'balloonSheet', act: controls => selectStation(controls, 'QD6HAB-11') },
+  { name: 'weatherSheet', act: controls => selectStation(controls, 'QW6MAR-13') },
   {
     name: 'cameraLock',
     async act(controls) {

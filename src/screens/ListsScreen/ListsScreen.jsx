@@ -6,7 +6,7 @@ import { NearbyTab } from './components/NearbyTab'
 import { TabColumn } from './components/TabColumn'
 import { TabLabel } from './components/TabLabel'
 import { useStyles } from '../../styles'
-import { Screen } from '../../ui'
+import { Screen, useIsMotionReduced } from '../../ui'
 
 const Tab = createMaterialTopTabNavigator()
 
@@ -16,6 +16,12 @@ const renderLabel = ({ children, focused }) => <TabLabel title={children} isFocu
 export function ListsScreen({ navigation }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
+  const screenOptions = {
+    animationEnabled: !useIsMotionReduced(),
+    tabBarStyle: styles.tabBar,
+    tabBarIndicatorStyle: styles.indicator,
+    tabBarLabel: renderLabel
+  }
   const searchAction = {
     icon: 'magnify',
     label: t('search.open'),
@@ -23,10 +29,7 @@ export function ListsScreen({ navigation }) {
   }
   return (
     <Screen isTabScreen isFullWidth title={t('lists.title')} actions={[searchAction]}>
-      <Tab.Navigator
-        screenLayout={renderColumn}
-        screenOptions={{ tabBarStyle: styles.tabBar, tabBarIndicatorStyle: styles.indicator, tabBarLabel: renderLabel }}
-      >
+      <Tab.Navigator screenLayout={renderColumn} screenOptions={screenOptions}>
         <Tab.Screen name="Nearby" component={NearbyTab} options={{ title: t('lists.nearby.title') }} />
         <Tab.Screen name="Followed" component={FollowedTab} options={{ title: t('lists.followed.title') }} />
       </Tab.Navigator>

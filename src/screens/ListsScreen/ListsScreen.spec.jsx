@@ -96,7 +96,7 @@ describe('Nearby', () => {
     expect(getHeading('Can’t find your position')).toBeOnTheScreen()
   })
 
-  it('shows a skeleton until the server answers', async () => {
+  it('shows a skeleton until the server responds', async () => {
     await renderLists({ arrange: services => services.stationFeed.setResponding(false) })
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen()
@@ -125,7 +125,7 @@ describe('Nearby', () => {
 })
 
 describe('Followed', () => {
-  it('lists a station that has been silent for days', async () => {
+  it('lists a station that was last heard days ago', async () => {
     const stations = [{ id: 'Q5OLD', lastHeardAt: Date.now() - 3 * DAY_MS }]
 
     await renderLists({ tabName: 'Followed', stations, followedIds: ['Q5OLD'] })
@@ -139,7 +139,15 @@ describe('Followed', () => {
     expect(getButton(/Q6GONE/)).toHaveTextContent(/Not heard recently/)
   })
 
-  it('leads from the empty list to the map', async () => {
+  it('opens the map with only the followed stations', async () => {
+    const { user } = await renderLists({ tabName: 'Followed', followedIds: ['Q3MID'] })
+
+    await user.press(getButton('Show on map'))
+
+    expect(await screen.findByRole('button', { name: 'Followed stations only' })).toBeOnTheScreen()
+  })
+
+  it('opens the map from the empty list', async () => {
     const { user } = await renderLists({ tabName: 'Followed' })
 
     await user.press(getButton('Open the map'))

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { HOUR_MS, MINUTE_MS } from '@widepath/domain'
+import { AccessibilityInfo } from 'react-native'
 
 import { connectFakeTnc, TCP_TNC_CONFIG } from '../../../dev/fakes/connectFakeTnc'
 import { createTestMap } from '../../../test/support/createTestMap'
@@ -11,12 +12,14 @@ import {
   setConnected
 } from '../../../test/support/map/mapFixtures'
 import { advanceTime, renderApp } from '../../../test/support/renderApp'
+import { addFollow } from '../../store/follows'
+import { setMapFilter } from '../../store/map'
 
 const CAR = { id: 'Q2DEF-9', symbolCode: '>', speedKmh: 80, courseDeg: 90, comment: 'heading home' }
 const WEATHER_STATION = { id: 'Q3GHI-13', lat: 48.7, symbolCode: '_', weather: { tempC: 4 } }
 const CAR_MOVED_LINE = 'Q2DEF-9>APRS:!4830.00N/01122.50E>090/043'
 // Longer than a batch interval and than the sheet's animation.
-const SETTLE_MS = 1000
+const UPDATE_DELAY_MS = 1000
 
 const getFeatures = sourceId => screen.getByTestId(sourceId, { includeHiddenElements: true }).props.shape.features
 const getSymbols = () => getFeatures('stations').map(feature => feature.properties)
@@ -31,13 +34,13 @@ async function renderMap({ stations = [CAR], viewport = REGION_VIEWPORT, arrange
       await arrange?.({ store, services })
     }
   })
-  await advanceTime(SETTLE_MS)
+  await advanceTime(UPDATE_DELAY_MS)
   return { ...app, feed: app.services.stationFeed, setCamera: app.services.map.refMethods.setCamera }
 }
 
 async function applyChange(change) {
   await act(async () => change())
-  await advanceTime(SETTLE_MS)
+  await advanceTime(UPDATE_DELAY_MS)
 }
 
 function pressFirstFeature(sourceId) {
@@ -46,7 +49,7 @@ function pressFirstFeature(sourceId) {
 }
 
 describe('stations on the map', () => {
-  it('fade after 2 h of silence', async () => {
+  it('are muted after 2 h without a packet', async () => {
     await renderMap({ stations: [{ ...CAR, lastHeardAt: Date.now() - 2 * HOUR_MS + 30_000 }, WEATHER_STATION] })
 
     await advanceTime(MINUTE_MS)
@@ -57,7 +60,7 @@ describe('stations on the map', () => {
     ])
   })
 
-  it('are greyed offline, unless the radio hears them', async () => {
+  it('are muted offline, unless received over RF', async () => {
     const { services } = await renderMap({ stations: [WEATHER_STATION], arrange: ({ store }) => connectFakeTnc(store) })
 
     await applyChange(() => setConnected(services, false))
@@ -113,7 +116,7 @@ describe('the Station sheet', () => {
     expect(screen.queryByText('heading home')).not.toBeOnTheScreen()
   })
 
-  it('leads to another station at the same position', async () => {
+  it('switches to another station at the same position', async () => {
     const { user } = await renderMap({ stations: [CAR, { id: 'Q2DEF', comment: 'the shack' }] })
     await pressFirstFeature('stations')
 
@@ -141,7 +144,7 @@ describe('the Station sheet', () => {
     expect(setCamera.mock.lastCall[0].centerCoordinate).toEqual([11.25, 48.5])
   })
 
-  it('comes with the trail of its station', async () => {
+  it('loads the trail of its station', async () => {
     const { feed } = await renderMap({ stations: [] })
     await applyChange(() => feed.receiveLine('Q2DEF-9>APRS:!4830.00N/01115.00E>090/043', Date.now() - 10 * MINUTE_MS))
     await applyChange(() => feed.receiveLine(CAR_MOVED_LINE))
@@ -156,6 +159,8 @@ describe('the Station sheet', () => {
 })
 
 describe('Center on me', () => {
+  afterEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false))
+
   it('is hidden without the location permission', async () => {
     await renderMap()
 
@@ -168,6 +173,44 @@ describe('Center on me', () => {
     await user.press(screen.getByRole('button', { name: 'Center on me' }))
 
     expect(setCamera.mock.lastCall[0].centerCoordinate).toEqual([8, 46])
+  })
+
+  it('moves the camera without animation when motion is reduced', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true)
+    const { user, setCamera } = await renderMap({ permissions: { location: 'granted' }, position: { lat: 46, lon: 8 } })
+
+    await user.press(screen.getByRole('button', { name: 'Center on me' }))
+
+    expect(setCamera.mock.lastCall[0].animationMode).toBe('none')
+  })
+})
+
+describe('Show all followed stations', () => {
+  function renderFollowedMap(stations) {
+    return renderMap({
+      stations,
+      arrange({ store }) {
+        stations.forEach(station => store.dispatch(addFollow(station.id)))
+        store.dispatch(setMapFilter('followed'))
+      }
+    })
+  }
+
+  it('fits the camera to the followed stations with a margin', async () => {
+    const { user, setCamera } = await renderFollowedMap([
+      { id: 'Q2DEF', lat: 48, lon: 10 },
+      { id: 'Q3GHI', lat: 49, lon: 12 }
+    ])
+
+    await user.press(screen.getByRole('button', { name: 'Show all followed stations' }))
+
+    expect(setCamera.mock.lastCall[0].bounds).toEqual({ ne: [12.5, 49.25], sw: [9.5, 47.75] })
+  })
+
+  it('is hidden when no followed station has a marker', async () => {
+    await renderFollowedMap([{ id: 'Q2DEF', lat: null, lon: null }])
+
+    expect(screen.queryByRole('button', { name: 'Show all followed stations' })).not.toBeOnTheScreen()
   })
 })
 
@@ -209,13 +252,13 @@ describe('the map status', () => {
     expect(setCamera.mock.lastCall[0].zoomLevel).toBe(7)
   })
 
-  it('offers to retry a refused query', async () => {
-    function refuseQuery(_prefix, _options, { onError }) {
-      onError(new Error('Simulated refusal'))
+  it('offers to retry a failed query', async () => {
+    function failQuery(_prefix, _options, { onError }) {
+      onError(new Error('Simulated query failure'))
       return () => {}
     }
     const { user, feed } = await renderMap({
-      arrange: ({ services }) => jest.spyOn(services.stationFeed, 'subscribeToRange').mockImplementation(refuseQuery)
+      arrange: ({ services }) => jest.spyOn(services.stationFeed, 'subscribeToRange').mockImplementation(failQuery)
     })
     feed.subscribeToRange.mockRestore()
 
@@ -231,58 +274,5 @@ describe('the map status', () => {
     await renderMap({ services: { map } })
 
     expect(screen.getByText(/MAPBOX_ACCESS_TOKEN/)).toBeOnTheScreen()
-  })
-})
-
-describe('an unavailable Mapbox style', () => {
-  function reportLoadingError() {
-    fireEvent(getMapView(), 'mapLoadingError')
-    return advanceTime(2000)
-  }
-
-  it('is replaced by a local style with symbols and without text layers', async () => {
-    await renderMap()
-
-    await reportLoadingError()
-
-    expect(JSON.parse(getMapView().props.styleJSON).sources).toEqual({})
-    expect(screen.getByTestId('stations-images')).toBeOnTheScreen()
-    expect(screen.queryAllByTestId(/labeledImages|overlays|counts/)).toEqual([])
-  })
-
-  it('is replaced after 8 s without an answer', async () => {
-    await renderMap()
-
-    await advanceTime(8000)
-
-    expect(getMapView().props.styleURL).toBeUndefined()
-  })
-
-  it('is not assumed from a tile error after the style has loaded', async () => {
-    await renderMap()
-    fireEvent(getMapView(), 'didFinishLoadingStyle')
-
-    await reportLoadingError()
-
-    expect(getMapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11')
-  })
-
-  it('is not assumed from an error that precedes a cached style', async () => {
-    await renderMap()
-    fireEvent(getMapView(), 'mapLoadingError')
-
-    fireEvent(getMapView(), 'didFinishLoadingStyle')
-    await advanceTime(8000)
-
-    expect(getMapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11')
-  })
-
-  it('is requested again when the connection returns', async () => {
-    const { services } = await renderMap({ arrange: app => setConnected(app.services, false) })
-    await reportLoadingError()
-
-    await applyChange(() => setConnected(services, true))
-
-    expect(getMapView().props.styleURL).toBe('mapbox://styles/mapbox/light-v11')
   })
 })

@@ -13,7 +13,7 @@ async function renderOnboarding({ pageIndex = 0 } = {}) {
 }
 
 describe('OnboardingScreen', () => {
-  it('leads to the map when skipped', async () => {
+  it('opens the map when skipped', async () => {
     const { user } = await renderOnboarding()
 
     await user.press(screen.getByRole('button', { name: 'Skip' }))
@@ -43,7 +43,7 @@ describe('OnboardingScreen', () => {
     expect(selectPermissionStatus(store.getState(), 'location')).toBe('granted')
   })
 
-  it('leads to the map when the location permission is denied', async () => {
+  it('opens the map when the location permission is denied', async () => {
     const { user, services } = await renderOnboarding({ pageIndex: 2 })
     services.permissions.promptResult = 'blocked'
 

@@ -12,6 +12,7 @@ import { spellCallsign } from '../../tools/spellCallsign'
 
 const CAR_LINE = 'Q2DEF-9>APRS,Q3DIG*,qAR,Q3GW-10:!4830.00N/01115.00E>090/043/A=001640heading home'
 const OBJECT_PAGE = { stationId: 'AID 3', lines: ['Q2DEF>APRS:;AID 3    *081200z4830.00N/01115.00E+water'] }
+const BALLOON_LINES = ['Q2DEF-9>APRS:!4830.00N/01115.00EO/A=010000', 'Q2DEF-9>APRS:!4830.00N/01115.00EO/A=011000']
 const WEATHER_LINES = [
   'Q2DEF-9>APRS:!4830.00N/01115.00E_090/005g008t032r000p000h90b09900',
   'Q2DEF-9>APRS:!4830.00N/01115.00E_200/010g018t050r010p050h78b09980'
@@ -72,11 +73,15 @@ describe('details', () => {
   })
 
   it('shows the climb rate of a balloon', async () => {
-    const lines = ['Q2DEF-9>APRS:!4830.00N/01115.00EO/A=010000', 'Q2DEF-9>APRS:!4830.00N/01115.00EO/A=011000']
-
-    await renderStation({ lines, intervalMs: 60 * SECOND_MS })
+    await renderStation({ lines: BALLOON_LINES, intervalMs: 60 * SECOND_MS })
 
     expect(screen.getByLabelText('Climb rate 5.1 m/s')).toBeOnTheScreen()
+  })
+
+  it('charts the altitude of a balloon', async () => {
+    await renderStation({ lines: BALLOON_LINES })
+
+    expect(screen.getByLabelText('Altitude chart, from 3,048 m to 3,353 m')).toBeOnTheScreen()
   })
 
   it('labels an ambiguous position as approximate, with fewer digits', async () => {
@@ -86,7 +91,7 @@ describe('details', () => {
     expect(screen.getByText('JN58')).toBeOnTheScreen()
   })
 
-  it('dates a position that is older than the last packet', async () => {
+  it('shows the age of a position that is older than the last packet', async () => {
     await renderStation({ lines: [CAR_LINE, 'Q2DEF-9>APRS:>parked'], intervalMs: 3 * HOUR_MS })
 
     expect(screen.getByText('Reported 3 hours ago')).toBeOnTheScreen()
@@ -248,7 +253,7 @@ describe('telemetry', () => {
 })
 
 describe('states', () => {
-  it('shows a skeleton until the server answers', async () => {
+  it('shows a skeleton until the server responds', async () => {
     await renderStation({ arrange: ({ services }) => services.stationFeed.setResponding(false) })
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen()
@@ -266,7 +271,7 @@ describe('states', () => {
     expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen()
   })
 
-  it('shows what the radio hears while offline', async () => {
+  it('shows an RF packet while offline', async () => {
     const { store } = await renderStation({ arrange: ({ services }) => setConnected(services, false) })
 
     await act(async () => receiveRfLine(store, 'Q2DEF-9>APRS:>on the summit'))

@@ -36,6 +36,7 @@ export const selectPackets = createPacketSelector(selectHistoryLog)
 /** The positions of an acquired trail, oldest first. */
 export const selectTrail = createSelector([createPacketSelector(selectTrailLog)], buildTrail)
 
+export const selectPositionSamples = createSelector([selectPackets], packets => extractSamples(packets, 'position'))
 export const selectWeatherSamples = createSelector([selectPackets], packets => extractSamples(packets, 'weather'))
 export const selectTelemetrySamples = createSelector([selectPackets], packets => extractSamples(packets, 'telemetry'))
 

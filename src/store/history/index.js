@@ -7,6 +7,7 @@ export {
   selectHistoryDurationMs,
   selectHistoryStatus,
   selectPackets,
+  selectPositionSamples,
   selectTelemetrySamples,
   selectTrail,
   selectWeatherSamples

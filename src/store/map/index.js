@@ -2,6 +2,7 @@ import { registerMapListeners } from './mapListeners'
 import { mapSlice } from './mapSlice'
 
 export * from './actions/cameraActions'
+export * from './actions/showFollowedOnMap'
 export * from './mapSelectors'
 export * from './mapSlice'
 export * from './selectMapStatus'

@@ -80,7 +80,7 @@ export const mapSlice = createSlice({
     awaitUserPosition(state) {
       state.isAwaitingPosition = true
     },
-    /** Moves the camera to `{ center, zoom }` as soon as the map is mounted. The request lasts until it stops. */
+    /** Moves the camera to `{ center, zoom }` or `{ corners }` once the map is mounted. The request lasts until it stops. */
     requestCamera(state, { payload: cameraRequest }) {
       state.cameraRequest = cameraRequest
     },

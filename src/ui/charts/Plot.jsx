@@ -1,10 +1,10 @@
 import { curveMonotoneX } from 'd3-shape'
 import { useRef } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AreaChart } from 'react-native-svg-charts'
 
 import { PlotOverlay } from './PlotOverlay'
-import { useStyles, useTheme } from '../../styles'
+import { useTheme } from '../../styles'
 
 // Centres the outer grid lines on the axis labels, and keeps the marker inside.
 const CONTENT_INSET = { top: 8, bottom: 8, left: 4, right: 4 }
@@ -18,7 +18,6 @@ function findNearestPoint(points, getOffset) {
 
 /** The area of a Chart. `onTouchedPointChange` receives the point nearest to a touch, and null when it ends. */
 export function Plot({ points, getX, domain, height, markedPoint, onTouchedPointChange }) {
-  const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const widthRef = useRef(1)
   const { minX, maxX, minValue, maxValue } = domain
@@ -66,7 +65,7 @@ export function Plot({ points, getX, domain, height, markedPoint, onTouchedPoint
   )
 }
 
-const createStyles = () => ({
+const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, which must not be a part of the SVG.
   chart: { flex: 1, pointerEvents: 'none' }
 })

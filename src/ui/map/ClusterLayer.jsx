@@ -13,11 +13,11 @@ import { useServices } from '../ServicesContext'
 const SOURCE_ID = 'clusters'
 const CLUSTER_RADIUS_PT = 52
 const STATION_COUNT = ['get', 'stationCount']
-// A point can already stand for many stations, so Mapbox's own point_count would be too low.
+// A point can already represent many stations, so Mapbox's own point_count would be too low.
 const CLUSTER_PROPERTIES = { stationCount: [['+', ['accumulated'], STATION_COUNT], STATION_COUNT] }
 const CLUSTER_FILTER = ['>', STATION_COUNT, 1]
 
-/** Clusters `points` (`{ lat, lon, stationCount, station }`) inside a BaseMap, leaving out the station `selectedId`. */
+/** Clusters `points` (`{ lat, lon, stationCount, station }`) inside a BaseMap, excluding the station `selectedId`. */
 export const ClusterLayer = memo(function ClusterLayer({ points, selectedId, onStationPress, onClusterPress }) {
   const { ShapeSource, CircleLayer, SymbolLayer } = useServices().map.components
   const { colors } = useTheme()

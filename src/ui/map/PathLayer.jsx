@@ -33,10 +33,10 @@ export const PathLayer = memo(function PathLayer({
   const lineStyle = { lineColor: colors[color], lineWidth: width, lineCap: 'round', lineJoin: 'round' }
   if (isDotted) lineStyle.lineDasharray = DOT_DASH_PATTERN
   const vertexStyle = {
-    circleRadius: ['interpolate', ['linear'], ['zoom'], 8, 0, 10, 2.5],
+    circleRadius: ['interpolate', ['linear'], ['zoom'], 9.5, 0, 11, 2.5],
     circleColor: colors.background,
     circleStrokeColor: colors[color],
-    circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 8, 0, 10, 1.5]
+    circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 9.5, 0, 11, 1.5]
   }
   return (
     <ShapeSource id={id} shape={buildPathShape(segments, hasVertices)}>

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux'
 
 import { buildViewport, updateDrawArea } from './viewport'
 
-const SETTLE_DELAY_MS = 200
+const VIEWPORT_DEBOUNCE_MS = 200
 const DEFAULT_DRAW_AREA = { zoom: 10, bounds: { west: -180, south: -90, east: 180, north: 90 } }
 
 /** Returns the area to draw, and the MapView's camera event handlers. */
@@ -19,7 +19,7 @@ export function useViewportEvents({ initialViewport, onViewportChange, onGesture
         if (shallowEqual(viewport.bounds, reportedBoundsRef.current)) return
         reportedBoundsRef.current = viewport.bounds
         onViewportChange?.(viewport)
-      }, SETTLE_DELAY_MS),
+      }, VIEWPORT_DEBOUNCE_MS),
     [onViewportChange]
   )
   useEffect(() => reportViewport.clear, [reportViewport])

@@ -13,7 +13,7 @@ export function buildViewport({ center: [lon, lat], zoom, bounds: { ne, sw } }) 
   return { center, zoom, bounds: isInverted ? { ...bounds, west: bounds.east, east: bounds.west } : bounds }
 }
 
-/** Returns `drawArea` itself while it serves `viewport`, so that most camera frames cause no render. */
+/** Returns `drawArea` itself while it covers `viewport`, so that most camera frames cause no render. */
 export function updateDrawArea(drawArea, viewport) {
   const zoom = Math.floor(viewport.zoom / DRAW_ZOOM_STEP) * DRAW_ZOOM_STEP
   if (drawArea?.zoom === zoom && containsBounds(drawArea.bounds, viewport.bounds)) return drawArea

@@ -3,6 +3,7 @@ import { Image, StyleSheet, Text, View } from 'react-native'
 
 import { SYMBOL_IMAGES } from './symbolImages'
 import { getSymbol } from './symbols'
+import { FONT_FAMILIES } from '../../styles'
 
 /** Overlay style, shared with the map's text layer. It belongs to the artwork and is the same in both themes. */
 export const SYMBOL_OVERLAY_STYLE = { color: '#FFFFFF', haloColor: '#22262B', fontSizeRatio: 0.4 }
@@ -39,7 +40,7 @@ function createStyles(size, isMuted) {
     overlay: {
       width: size,
       color: SYMBOL_OVERLAY_STYLE.color,
-      fontFamily: 'Roboto-Bold',
+      fontFamily: FONT_FAMILIES.bold,
       fontSize: size * SYMBOL_OVERLAY_STYLE.fontSizeRatio,
       includeFontPadding: false,
       textAlign: 'center',

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { TabList } from './TabList'
 import { selectFollowedIds } from '../../../store/follows'
+import { selectHasFollowedMarkers, showFollowedOnMap } from '../../../store/map'
 import { selectPlanLimits } from '../../../store/premium'
 import { selectStationLoadStatus } from '../../../store/stations'
 import { useStyles } from '../../../styles'
-import { EmptyState, useUserPosition } from '../../../ui'
+import { Chip, EmptyState, useUserPosition } from '../../../ui'
 import { PremiumBanner } from '../../../ui/premium'
 
 const selectHasFailed = state =>
@@ -15,8 +16,10 @@ const selectHasFailed = state =>
 export function FollowedTab({ navigation }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const stationIds = useSelector(selectFollowedIds)
   const hasFailed = useSelector(selectHasFailed)
+  const hasMarkers = useSelector(selectHasFollowedMarkers)
   const { maxFollowCount } = useSelector(selectPlanLimits)
   // Runs the GPS for the rows' distances.
   useUserPosition()
@@ -31,9 +34,12 @@ export function FollowedTab({ navigation }) {
       />
     )
   }
+  const mapChip = hasMarkers && (
+    <Chip icon="map-outline" label={t('station.showOnMap')} onPress={() => dispatch(showFollowedOnMap())} />
+  )
   const footer =
     stationIds.length >= maxFollowCount ? <PremiumBanner reason="followLimit" style={styles.offer} /> : null
-  return <TabList stationIds={stationIds} hasFailed={hasFailed} footer={footer} />
+  return <TabList stationIds={stationIds} hasFailed={hasFailed} accessory={mapChip} footer={footer} />
 }
 
 const createStyles = ({ sizes }) => ({

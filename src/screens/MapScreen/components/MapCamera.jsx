@@ -10,9 +10,11 @@ const NO_ANIMATION = { animationMode: 'none', animationDuration: 0 }
 const REQUEST_ANIMATION = { animationMode: 'flyTo', animationDuration: 800 }
 const LOCK_ANIMATION = { animationMode: 'easeTo', animationDuration: 400 }
 
-const buildCameraStop = ({ center, zoom }) => ({ centerCoordinate: buildCoordinates(center), zoomLevel: zoom })
+function buildCameraStop({ center, zoom, corners }) {
+  return center ? { centerCoordinate: buildCoordinates(center), zoomLevel: zoom } : { bounds: corners }
+}
 
-/** Carries out the store's camera request, and follows the locked station within `padding`. */
+/** Executes the store's camera request, and follows the locked station within `padding`. */
 export function MapCamera({ padding }) {
   const { Camera } = useServices().map.components
   const store = useStore()
@@ -26,12 +28,11 @@ export function MapCamera({ padding }) {
   }))
 
   useEffect(() => {
-    const center = lockedPosition ?? request?.center
-    if (!center) return
+    if (!lockedPosition && !request) return
     const animation = request ? REQUEST_ANIMATION : LOCK_ANIMATION
-    // A new stop cancels the running one, so it repeats the zoom of a request that is still under way.
+    // A new stop cancels the running one, so it repeats the zoom of a request that is still pending.
     cameraRef.current.setCamera({
-      ...buildCameraStop({ center, zoom: request?.zoom }),
+      ...buildCameraStop({ ...request, center: lockedPosition ?? request.center }),
       ...(isMotionReduced ? NO_ANIMATION : animation),
       padding
     })

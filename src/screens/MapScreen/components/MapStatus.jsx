@@ -7,7 +7,7 @@ import { retryFeed } from '../../../store/stations'
 import { useStyles } from '../../../styles'
 import { Banner } from '../../../ui'
 
-/** Says why the map has no stations, or why they may be incomplete. */
+/** Explains why the map has no stations, or why they may be incomplete. */
 export function MapStatus() {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()

@@ -1,39 +1,37 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
-import { ScrollView } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { CoveredStations } from './CoveredStations'
 import { closeStationSheet, selectSelectedStationId } from '../../../store/map'
-import { BottomSheet } from '../../../ui'
+import { BottomSheet, SheetScrollView } from '../../../ui'
 import { StationOverview } from '../../../ui/stations'
 
-const MAX_HEIGHT_FRACTION = 0.5
-// On a phone in landscape the station is shown beside the sheet instead.
-const MIN_HEIGHT_LIMIT_PT = 280
+const MAX_HEIGHT_FRACTION = 0.52
 
-export function StationSheet({ onLayout }) {
+export function StationSheet({ panelFrame, onLayout }) {
   const dispatch = useDispatch()
-  const maxHeight = Math.max(useSafeAreaFrame().height * MAX_HEIGHT_FRACTION, MIN_HEIGHT_LIMIT_PT)
-  // The sheet is drawn above every screen, so it must leave with this one.
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION
+  // The sheet is rendered in a portal, where it would cover other screens too.
   const isFocused = useIsFocused()
   const selectedId = useSelector(selectSelectedStationId)
-  // The content outlasts the selection while the sheet slides out.
-  const [shownId, setShownId] = useState(selectedId)
-  if (selectedId !== null && selectedId !== shownId) setShownId(selectedId)
+  // The last selection stays rendered during the closing animation.
+  const [renderedId, setRenderedId] = useState(selectedId)
+  if (selectedId !== null && selectedId !== renderedId) setRenderedId(selectedId)
 
   return (
     <BottomSheet
       isVisible={isFocused && selectedId !== null}
       hasBackdrop={false}
+      panelFrame={panelFrame}
       onDismiss={() => dispatch(closeStationSheet())}
       onLayout={onLayout}
     >
-      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
-        <StationOverview stationId={shownId} />
-        <CoveredStations key={shownId} stationId={shownId} />
-      </ScrollView>
+      <SheetScrollView key={renderedId} style={!panelFrame && { maxHeight }}>
+        <StationOverview stationId={renderedId} />
+        <CoveredStations stationId={renderedId} />
+      </SheetScrollView>
     </BottomSheet>
   )
 }

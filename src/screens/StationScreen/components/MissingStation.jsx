@@ -6,7 +6,7 @@ import { EmptyState, SkeletonList } from '../../../ui'
 import { FeedFailure, useFollowAction } from '../../../ui/stations'
 import { useRetry } from '../useRetry'
 
-/** The page's content while the phone knows nothing of the station. */
+/** The page's content while the station is not in the store. */
 export function MissingStation({ stationId }) {
   const { t } = useTranslation()
   const loadStatus = useSelector(state => selectStationLoadStatus(state, stationId))

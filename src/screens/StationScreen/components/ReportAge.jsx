@@ -5,7 +5,7 @@ import { Text, useFormatters, useServerNow } from '../../../ui'
 
 const MIN_SHOWN_DIFFERENCE_MS = 15 * MINUTE_MS
 
-/** Dates a report that is clearly older than the station's last packet, whose age the heading shows. */
+/** Shows the age of a report that is older than the station's last packet, whose age the heading shows. */
 export function ReportAge({ station, reportedAt, style }) {
   const { t } = useTranslation()
   const { formatRelativeTime } = useFormatters()

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { AltitudeSection } from './AltitudeSection'
 import { OtherSsidsSection } from './OtherSsidsSection'
 import { PathSection } from './PathSection'
 import { PositionSection } from './PositionSection'
@@ -9,6 +10,7 @@ import { StationIntro } from './StationIntro'
 import { TelemetrySection } from './TelemetrySection'
 import { WeatherSection } from './WeatherSection'
 import { selectStationLoadStatus } from '../../../store/stations'
+import { isAirborne } from '../../../tools/isAirborne'
 import { Section } from '../../../ui'
 import { FeedBanner } from '../../../ui/stations'
 import { useRetry } from '../useRetry'
@@ -27,6 +29,7 @@ export function StationDetails({ station }) {
         onRetry={handleRetry}
       />
       <StationIntro station={station} />
+      {isAirborne(station) && station.altitudeM !== null && <AltitudeSection stationId={station.id} />}
       {station.weather && <WeatherSection station={station} />}
       {station.telemetry && <TelemetrySection station={station} />}
       <PathSection station={station} />

@@ -34,6 +34,7 @@ export function TelemetryChannel({ station, channel, chartDurationMs }) {
     <View style={styles.channel}>
       {measurement}
       <HistoryChart
+        isOptional
         name={name}
         stationId={station.id}
         samples={samples}

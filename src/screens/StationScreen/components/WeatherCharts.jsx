@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 import { ChartTabs } from './ChartTabs'
 import { HistoryChart } from './HistoryChart'
 import { selectWeatherSamples } from '../../../store/history'
-import { Text, useFormatters } from '../../../ui'
+import { useFormatters } from '../../../ui'
 import { getReportedFields } from '../weatherFields'
 
 const CHART_FIELD_NAMES = ['tempC', 'windSpeedKmh', 'pressureHpa', 'humidityPct', 'rainMm1h']
@@ -35,11 +35,6 @@ export function WeatherCharts({ station }) {
         plotHeight={PLOT_HEIGHT}
         getValue={getValue}
         getMeasurement={value => getMeasurement(quantity, value)}
-        fallback={
-          <Text variant="caption" color="onSurfaceVariant">
-            {t('chart.tooFewReports')}
-          </Text>
-        }
       />
     </>
   )

@@ -17,7 +17,7 @@ export function WindSummary({ weather: { windSpeedKmh, windDirDeg, gustKmh } }) 
   const label = [t('station.weather.charts.windSpeedKmh'), speed?.value, suffix, gusts].filter(Boolean).join(' ')
   return (
     <View accessible aria-label={label} style={styles.wind}>
-      {/* A wind is named for where it comes from. The arrow points where it goes. */}
+      {/* `windDirDeg` is the wind's origin, and the arrow points downwind. */}
       {direction ? (
         <Icon name="navigation" size={28} color="primary" rotationDeg={windDirDeg + 180} />
       ) : (
