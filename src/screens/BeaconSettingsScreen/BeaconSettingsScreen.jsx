@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { FormProvider, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -9,8 +9,7 @@ import { PrecisionSection } from './components/PrecisionSection'
 import { SmartSection } from './components/SmartSection'
 import { selectProfile, updateProfile } from '../../store/profile'
 import { selectUnits } from '../../store/settings'
-import { Button, ConfirmDialog, Screen, ScrollContent } from '../../ui'
-import { FormFooter, useDiscardConfirmation } from '../../ui/forms'
+import { FormScreen } from '../../ui/forms'
 
 export function BeaconSettingsScreen() {
   const { t } = useTranslation()
@@ -23,27 +22,14 @@ export function BeaconSettingsScreen() {
     defaultValues: { ...formatSmartFields(profile, units), intervalSec, ambiguityDigitCount },
     mode: 'onTouched'
   })
-  const { closeScreen, discardDialogProps } = useDiscardConfirmation(form.formState.isDirty)
-
-  function saveSettings(formValues) {
-    dispatch(updateProfile(buildProfileChanges(formValues, units)))
-    closeScreen()
-  }
+  const saveSettings = formValues => dispatch(updateProfile(buildProfileChanges(formValues, units)))
 
   return (
-    <Screen title={t('beaconSettings.title')}>
-      <FormProvider {...form}>
-        <ScrollContent>
-          {beaconMode === 'interval' && <IntervalSection />}
-          <SmartSection />
-          {beaconMode !== 'interval' && <IntervalSection />}
-          <PrecisionSection />
-        </ScrollContent>
-      </FormProvider>
-      <FormFooter>
-        <Button label={t('common.save')} onPress={form.handleSubmit(saveSettings)} />
-      </FormFooter>
-      <ConfirmDialog {...discardDialogProps} />
-    </Screen>
+    <FormScreen title={t('beaconSettings.title')} form={form} onSave={saveSettings}>
+      {beaconMode === 'interval' && <IntervalSection />}
+      <SmartSection />
+      {beaconMode !== 'interval' && <IntervalSection />}
+      <PrecisionSection />
+    </FormScreen>
   )
 }

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { FormProvider, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -10,8 +10,8 @@ import { LicenseRow } from './components/LicenseRow'
 import { PasscodeField } from './components/PasscodeField'
 import { buildFormValues, IDENTITY_SCHEMA } from './identityForm'
 import { removeIdentity, saveIdentity, selectProfile } from '../../store/profile'
-import { Button, ConfirmDialog, Screen, ScrollContent, Section } from '../../ui'
-import { FormFooter, RemoveButton, useDiscardConfirmation } from '../../ui/forms'
+import { Section } from '../../ui'
+import { FormScreen } from '../../ui/forms'
 
 export function IdentityScreen() {
   const { t } = useTranslation()
@@ -22,43 +22,29 @@ export function IdentityScreen() {
     defaultValues: buildFormValues(profile),
     mode: 'onTouched'
   })
-  const { closeScreen, discardDialogProps } = useDiscardConfirmation(form.formState.isDirty)
-
-  function dispatchAndClose(action) {
-    dispatch(action)
-    closeScreen()
+  const removal = {
+    label: t('identity.remove'),
+    title: t('identity.removeTitle'),
+    description: t('identity.removeDescription'),
+    onConfirm: () => dispatch(removeIdentity())
   }
 
   return (
-    <Screen title={t('identity.title')}>
-      <FormProvider {...form}>
-        <ScrollContent>
-          <CallsignFields />
-          <PasscodeField />
-          <LicenseRow />
-          <Section title={t('identity.appearance')}>
-            <AppearanceFields />
-          </Section>
-          <Section title={t('identity.preview')} isPadded>
-            <BeaconPreview />
-            {profile.callsign !== null && (
-              <RemoveButton
-                label={t('identity.remove')}
-                title={t('identity.removeTitle')}
-                description={t('identity.removeDescription')}
-                onConfirm={() => dispatchAndClose(removeIdentity())}
-              />
-            )}
-          </Section>
-        </ScrollContent>
-      </FormProvider>
-      <FormFooter>
-        <Button
-          label={t('common.save')}
-          onPress={form.handleSubmit(values => dispatchAndClose(saveIdentity(values)))}
-        />
-      </FormFooter>
-      <ConfirmDialog {...discardDialogProps} />
-    </Screen>
+    <FormScreen
+      title={t('identity.title')}
+      form={form}
+      removal={profile.callsign ? removal : null}
+      onSave={values => dispatch(saveIdentity(values))}
+    >
+      <CallsignFields />
+      <PasscodeField />
+      <LicenseRow />
+      <Section title={t('identity.appearance')}>
+        <AppearanceFields />
+      </Section>
+      <Section title={t('identity.preview')} isPadded>
+        <BeaconPreview />
+      </Section>
+    </FormScreen>
   )
 }

@@ -2,12 +2,11 @@ import { normalizeCallsign } from '@widepath/aprs'
 import { CALLSIGN_SCHEMA, COMMENT_SCHEMA, PASSCODE_SCHEMA, SSID_SCHEMA } from '@widepath/domain'
 import * as v from 'valibot'
 
-// Keyboards substitute typographic dashes, a minus sign or the katakana length mark for a hyphen.
-const SSID_SEPARATOR_PATTERN = /[-\u2010-\u2015\u2212\u30FC]/
+import { normalizeTypedText } from '../../ui/forms/normalizeTypedText'
 
 /** Splits text such as `q1abc-7`. `ssid` is null without a suffix, and NaN for a suffix that is no SSID. */
 export function parseTypedCallsign(text) {
-  const [callsignText, ...suffixes] = normalizeCallsign(text).split(SSID_SEPARATOR_PATTERN)
+  const [callsignText, ...suffixes] = normalizeCallsign(normalizeTypedText(text)).split('-')
   const callsign = callsignText.trim()
   if (suffixes.length === 0) return { callsign, ssid: null }
 

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
 import { ADDRESSEE_SCHEMA } from '@widepath/domain'
 import { useCallback, useState } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { FormProvider, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 import * as v from 'valibot'
@@ -9,21 +9,22 @@ import * as v from 'valibot'
 import { Suggestions } from './components/Suggestions'
 import { isKnownAddressee } from './isKnownAddressee'
 import { useStyles } from '../../styles'
-import { ConfirmDialog, Screen, ScrollContent, TextField } from '../../ui'
-import { CALLSIGN_INPUT_PROPS } from '../../ui/forms'
+import { ConfirmDialog, Screen, ScrollContent } from '../../ui'
+import { CALLSIGN_INPUT_PROPS, FormField } from '../../ui/forms'
+import { normalizeTypedText } from '../../ui/forms/normalizeTypedText'
 
-const FORM_SCHEMA = v.object({ peer: ADDRESSEE_SCHEMA })
+const FORM_SCHEMA = v.object({ peer: v.pipe(v.string(), v.transform(normalizeTypedText), ADDRESSEE_SCHEMA) })
 
 export function NewMessageScreen({ navigation }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const store = useStore()
   const [confirmation, setConfirmation] = useState({ peer: '', isVisible: false })
-  const { control, handleSubmit } = useForm({ resolver: valibotResolver(FORM_SCHEMA), defaultValues: { peer: '' } })
-  const { field, fieldState } = useController({ control, name: 'peer' })
+  const form = useForm({ resolver: valibotResolver(FORM_SCHEMA), defaultValues: { peer: '' } })
+  const typedText = normalizeTypedText(useWatch({ control: form.control, name: 'peer' }))
 
   const openConversation = useCallback(peer => navigation.replace('Conversation', { peer }), [navigation])
-  const submitForm = handleSubmit(({ peer }) => {
+  const submitForm = form.handleSubmit(({ peer }) => {
     if (isKnownAddressee(store.getState(), peer)) openConversation(peer)
     else setConfirmation({ peer, isVisible: true })
   })
@@ -31,18 +32,18 @@ export function NewMessageScreen({ navigation }) {
   return (
     <Screen title={t('messages.new')}>
       <ScrollContent>
-        <TextField
-          label={t('messages.recipient.label')}
-          helperText={t('messages.recipient.hint')}
-          errorText={fieldState.error && t(`transmit.validation.${fieldState.error.message}`)}
-          value={field.value}
-          autoFocus
-          {...CALLSIGN_INPUT_PROPS}
-          onChangeText={field.onChange}
-          onSubmitEditing={submitForm}
-          style={styles.field}
-        />
-        <Suggestions typedText={field.value} onSelect={openConversation} onSubmit={submitForm} />
+        <FormProvider {...form}>
+          <FormField
+            name="peer"
+            label={t('messages.recipient.label')}
+            helperText={t('messages.recipient.hint')}
+            autoFocus
+            {...CALLSIGN_INPUT_PROPS}
+            onSubmitEditing={submitForm}
+            style={styles.field}
+          />
+        </FormProvider>
+        <Suggestions typedText={typedText} onSelect={openConversation} onSubmit={submitForm} />
       </ScrollContent>
       <ConfirmDialog
         isVisible={confirmation.isVisible}

@@ -6,7 +6,7 @@ import { copyText } from '../../store/notices'
 import { selectMonitorEntries } from '../../store/tnc'
 import { useStyles } from '../../styles'
 import { Banner, Screen } from '../../ui'
-import { useTncStatusText } from '../RadioScreen/useTncStatusText'
+import { useTncStatusText } from '../../ui/transmit'
 import { EmptyMonitor } from './components/EmptyMonitor'
 import { PacketList } from './components/PacketList'
 import { formatPacketLog } from './packetText'
@@ -44,6 +44,6 @@ export function PacketMonitorScreen() {
   )
 }
 
-const createStyles = () => ({
-  banner: { borderRadius: 0 }
+const createStyles = ({ space, sizes }) => ({
+  banner: { margin: sizes.margin, marginBottom: space }
 })

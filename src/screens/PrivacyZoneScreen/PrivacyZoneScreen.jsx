@@ -62,5 +62,5 @@ const createStyles = () => ({
   row: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   sidePanel: { width: '45%' },
-  bottomPanel: { maxHeight: '58%' }
+  bottomPanel: { maxHeight: '52%' }
 })

@@ -4,12 +4,12 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProfile, updateProfile } from '../../store/profile'
 import { useStyles } from '../../styles'
-import { Icon, Screen, ScrollContent, Section, SwitchRow, Text } from '../../ui'
+import { ListRow, Screen, ScrollContent, Section, SwitchRow } from '../../ui'
 import { BeaconSection } from './components/BeaconSection'
 import { IdentityCard } from './components/IdentityCard'
 import { ListenerCard } from './components/ListenerCard'
+import { RadioStatusRow } from './components/RadioStatusRow'
 import { TransmitSection } from './components/TransmitSection'
-import { RadioStatusRow } from '../RadioScreen/components/RadioStatusRow'
 
 export function ProfileScreen({ navigation }) {
   const styles = useStyles(createStyles)
@@ -40,19 +40,12 @@ export function ProfileScreen({ navigation }) {
             onChange={carTraffic => dispatch(updateProfile({ carTraffic }))}
           />
         </Section>
-        <View style={styles.notice}>
-          <Icon name="earth" />
-          <Text variant="secondary" color="onSurfaceVariant" style={styles.noticeText}>
-            {t('profile.publicNotice')}
-          </Text>
-        </View>
+        <ListRow icon="earth" description={t('profile.publicNotice')} />
       </ScrollContent>
     </Screen>
   )
 }
 
-const createStyles = ({ space, sizes }) => ({
-  card: { paddingHorizontal: sizes.margin, paddingTop: sizes.margin },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: space * 2, padding: sizes.margin, paddingBottom: 0 },
-  noticeText: { flex: 1 }
+const createStyles = ({ sizes }) => ({
+  card: { paddingHorizontal: sizes.margin, paddingTop: sizes.margin }
 })

@@ -1,7 +1,7 @@
 import { normalizeStationId } from '@widepath/aprs'
 import * as v from 'valibot'
 
-import { normalizeTypedText } from './normalizeTypedText'
+import { normalizeTypedText } from '../../ui/forms/normalizeTypedText'
 
 // The limits of an AX.25 address field.
 const MAX_DIGIPEATER_COUNT = 8

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { normalizeTypedText } from './normalizeTypedText'
+import { normalizeTypedText } from '../../ui/forms/normalizeTypedText'
 
 export const DEFAULT_KISS_PORT = 8001
 const MAX_PORT = 65_535

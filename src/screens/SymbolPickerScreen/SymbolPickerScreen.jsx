@@ -7,7 +7,7 @@ import { SymbolGrid } from './components/SymbolGrid'
 import { searchSymbols } from './searchSymbols'
 import { useStyles } from '../../styles'
 import { EmptyState, Screen, TextField } from '../../ui'
-import { FormFooter } from '../../ui/forms'
+import { ActionFooter } from '../../ui/forms'
 
 // Only symbols of the alternate table can carry an overlay.
 const PRIMARY_TABLE = '/'
@@ -39,14 +39,14 @@ export function SymbolPickerScreen({ navigation, route }) {
           action={{ variant: 'tonal', label: t('symbolPicker.clearSearch'), onPress: () => setQuery('') }}
         />
       )}
-      <FormFooter>
+      <ActionFooter>
         {pickedSymbol.symbolTable !== PRIMARY_TABLE && <OverlayPicker symbol={pickedSymbol} onPick={setPickedSymbol} />}
         <SelectedSymbol symbol={pickedSymbol} onConfirm={() => navigation.popTo('Identity', { pickedSymbol })} />
-      </FormFooter>
+      </ActionFooter>
     </Screen>
   )
 }
 
 const createStyles = ({ space, sizes }) => ({
-  search: { marginHorizontal: sizes.margin, marginVertical: space }
+  search: { margin: sizes.margin, marginBottom: space }
 })

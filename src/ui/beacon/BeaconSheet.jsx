@@ -16,11 +16,7 @@ export function BeaconSheet({ isVisible, onDismiss }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const isAutoBeaconOn = useSelector(selectIsAutoBeaconOn)
-
-  function openProfile() {
-    onDismiss()
-    navigation.navigate('Tabs', { screen: 'Profile' })
-  }
+  const openProfile = () => navigation.navigate('Tabs', { screen: 'Profile' })
 
   return (
     <MenuSheet title={t('beacon.title')} isVisible={isVisible} onDismiss={onDismiss}>

@@ -1,46 +1,51 @@
-import { View } from 'react-native'
+import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectBeaconStatus } from '../../store/beacon'
-import { useStyles } from '../../styles'
-import { Icon } from '../Icon'
+import { spellCallsign } from '../../tools/spellCallsign'
+import { useFormatters } from '../hooks/useFormatters'
+import { useNow } from '../hooks/useNow'
+import { StatusHeading } from '../StatusHeading'
 import { Text } from '../Text'
 import { BeaconWarnings } from './BeaconWarnings'
-import { LastBeaconText } from './LastBeaconText'
 import { useActivityText } from './useActivityText'
 
-const ICON_PROPS_BY_ACTIVITY = {
-  blocked: { name: 'alert-circle-outline', color: 'error' },
-  off: { name: 'access-point-off' },
-  ready: { name: 'access-point' },
-  locating: { name: 'crosshairs-gps' },
-  noFix: { name: 'crosshairs-question', color: 'error' },
-  sending: { name: 'access-point', color: 'tertiary' },
-  offline: { name: 'cloud-off-outline' },
-  privacyZone: { name: 'shield-home-outline', color: 'primary' },
-  scheduled: { name: 'access-point', color: 'tertiary' }
+const APPEARANCE_BY_ACTIVITY = {
+  blocked: { icon: 'alert-circle-outline', tone: 'error' },
+  off: { icon: 'access-point-off', tone: 'inactive' },
+  ready: { icon: 'access-point', tone: 'info' },
+  locating: { icon: 'crosshairs-gps', tone: 'info' },
+  noFix: { icon: 'crosshairs-question', tone: 'error' },
+  sending: { icon: 'access-point', tone: 'warning' },
+  offline: { icon: 'cloud-off-outline', tone: 'inactive' },
+  privacyZone: { icon: 'shield-home-outline', tone: 'info' },
+  scheduled: { icon: 'access-point', tone: 'warning' }
 }
 
 /** What beaconing is doing, what it sent last, and whatever needs the user's attention. */
 export function BeaconStatus() {
-  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const { formatShortRelativeTime } = useFormatters()
+  const now = useNow()
   const { activity, lastSentBeacon } = useSelector(selectBeaconStatus)
   const { title } = useActivityText()
+
+  const digipeaterIds = lastSentBeacon?.repeatedBy ?? []
+  const formatRepeats = stationIds => t('beacon.repeatedBy', { digipeaters: stationIds.join(', ') })
+  const description = lastSentBeacon
+    ? t(`beacon.lastSent.${lastSentBeacon.via}`, { age: formatShortRelativeTime(lastSentBeacon.sentAt, now) })
+    : t('beacon.lastSent.never')
+
   return (
     <>
-      <View accessible style={styles.summary}>
-        <Icon size={28} {...ICON_PROPS_BY_ACTIVITY[activity]} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{title}</Text>
-          <LastBeaconText beacon={lastSentBeacon} />
-        </View>
-      </View>
+      <StatusHeading title={title} description={description} {...APPEARANCE_BY_ACTIVITY[activity]}>
+        {digipeaterIds.length > 0 && (
+          <Text variant="secondary" color="success" aria-label={formatRepeats(digipeaterIds.map(spellCallsign))}>
+            {formatRepeats(digipeaterIds)}
+          </Text>
+        )}
+      </StatusHeading>
       <BeaconWarnings />
     </>
   )
 }
-
-const createStyles = ({ space }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space * 1.5 },
-  texts: { flex: 1 }
-})

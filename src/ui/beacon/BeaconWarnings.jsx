@@ -6,21 +6,26 @@ import { selectTransmitAvailability } from '../../store/outbox'
 import { Banner } from '../Banner'
 import { Button } from '../Button'
 import { usePermission } from '../hooks/usePermission'
+import { useRemedyAction } from '../transmit'
 
 export function BeaconWarnings() {
   const { t } = useTranslation()
   const { blockReason, lastSentBeacon, failureReason, backgroundIssue } = useSelector(selectBeaconStatus)
   const { onlyPath } = useSelector(selectTransmitAvailability)
+  const remedyAction = useRemedyAction()
   const locationAction = usePermission('location').action
   const backgroundAction = usePermission('backgroundLocation').action
   const failureText = failureReason && t([`transmit.failures.${failureReason}`, `beacon.reasons.${failureReason}`])
   return (
     <>
+      {remedyAction && !onlyPath && <Button {...remedyAction} />}
       {blockReason === 'noLocationPermission' && <Button icon="crosshairs-gps" {...locationAction} />}
       {failureText && (
         <Banner tone="error" icon="alert-circle-outline" message={t('beacon.failed', { reason: failureText })} />
       )}
-      {onlyPath && <Banner tone="warning" icon="call-split" message={t(`transmit.onlyPath.${onlyPath}`)} />}
+      {onlyPath && (
+        <Banner tone="warning" icon="call-split" message={t(`transmit.onlyPath.${onlyPath}`)} action={remedyAction} />
+      )}
       {lastSentBeacon?.isApproximate && (
         <Banner tone="warning" icon="map-marker-radius-outline" message={t('beacon.approximate')} />
       )}

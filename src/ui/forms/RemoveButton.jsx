@@ -1,23 +1,29 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useStyles } from '../../styles'
 import { Button } from '../Button'
 import { ConfirmDialog } from '../ConfirmDialog'
 
-/** A button that asks first. `title`, `description` and `onConfirm` go to the ConfirmDialog. */
+/** The destructive action at the end of a screen. All props but `label` go to its ConfirmDialog. */
 export function RemoveButton({ label, ...dialogProps }) {
+  const styles = useStyles(createStyles)
   const { t } = useTranslation()
-  const [isAsking, setIsAsking] = useState(false)
+  const [isConfirming, setIsConfirming] = useState(false)
   return (
     <>
-      <Button variant="destructive" label={label} onPress={() => setIsAsking(true)} />
+      <Button variant="destructive" label={label} style={styles.button} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         isDestructive
         confirmLabel={t('forms.remove')}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsConfirming(false)}
         {...dialogProps}
       />
     </>
   )
 }
+
+const createStyles = ({ space, sizes }) => ({
+  button: { marginTop: space, marginHorizontal: sizes.margin }
+})

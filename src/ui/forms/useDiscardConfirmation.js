@@ -3,8 +3,8 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 /**
- * Asks before the user leaves a screen that `hasChanges`.
- * Returns the props of that ConfirmDialog, and `closeScreen()`, which leaves without asking.
+ * Requires a confirmation to close a screen that `hasChanges`.
+ * Returns the props of that ConfirmDialog, and `closeScreen()`, which needs no confirmation.
  */
 export function useDiscardConfirmation(hasChanges) {
   const { t } = useTranslation()

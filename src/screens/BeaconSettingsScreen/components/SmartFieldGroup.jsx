@@ -7,7 +7,7 @@ import { Text } from '../../../ui'
 import { FormField } from '../../../ui/forms'
 import { RANGE_BY_FIELD } from '../beaconSettingsForm'
 
-const MIN_FIELD_WIDTH_PT = 150
+const MIN_FIELD_WIDTH_PT = 136
 
 /** The number fields named by the keys of `unitByField`, side by side where they fit. */
 export function SmartFieldGroup({ unitByField, description }) {
@@ -34,7 +34,7 @@ export function SmartFieldGroup({ unitByField, description }) {
           />
         ))}
       </View>
-      <Text variant="caption" color="onSurfaceVariant" style={styles.description}>
+      <Text variant="caption" color="onSurfaceVariant">
         {description}
       </Text>
     </View>
@@ -42,8 +42,7 @@ export function SmartFieldGroup({ unitByField, description }) {
 }
 
 const createStyles = ({ space }) => ({
-  group: { gap: space / 2, paddingTop: space / 2 },
+  group: { gap: space * 0.75, paddingTop: space },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space },
-  field: { flexGrow: 1, flexShrink: 1 },
-  description: { paddingHorizontal: space * 2 }
+  field: { flexGrow: 1, flexShrink: 1 }
 })

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '../../../ui'
-import { useRemedyAction } from '../useRemedyAction'
+import { useRemedyAction } from '../../../ui/transmit'
 
 export function CallsignPrompt({ peer }) {
   const { t } = useTranslation()
-  const action = useRemedyAction('noCallsign')
+  const action = useRemedyAction()
   return (
     <EmptyState
       icon="account-circle-outline"

@@ -4,12 +4,14 @@ import { ScrollView, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MessageField } from './MessageField'
+import { ServiceExample } from './ServiceExample'
 import { TransmitBanner } from './TransmitBanner'
 import { selectDraft, sendDraft, setDraft } from '../../../store/messages'
 import { selectTransmitAvailability } from '../../../store/outbox'
 import { selectOwnStationId } from '../../../store/profile'
 import { useStyles } from '../../../styles'
 import { Banner, IconButton, Text } from '../../../ui'
+import { isServiceId } from '../../../ui/messages'
 
 function selectPeerErrorKey(state, peer) {
   if (peer === selectOwnStationId(state)) return 'messages.composer.ownStation'
@@ -37,21 +39,25 @@ export function Composer({ peer }) {
   return (
     <View style={styles.composer}>
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.reasons}>
-        {hasInvalidText && (
-          <Text aria-live="polite" variant="secondary" color="error" style={styles.errorText}>
-            {t(textErrorKey)}
-          </Text>
-        )}
+        <View aria-live="polite">
+          {hasInvalidText && (
+            <Text variant="secondary" color="error" style={styles.errorText}>
+              {t(textErrorKey)}
+            </Text>
+          )}
+        </View>
         {peerErrorKey ? (
           <Banner icon="broadcast-off" tone="warning" message={t(peerErrorKey)} style={styles.banner} />
         ) : (
           <TransmitBanner style={styles.banner} />
         )}
+        <ServiceExample peer={peer} />
       </ScrollView>
       <View style={styles.inputRow}>
         <MessageField
           text={draft}
           hasError={hasInvalidText}
+          autoCorrect={!isServiceId(peer)}
           onChangeText={text => dispatch(setDraft({ peer, text }))}
           onSubmitEditing={handleSend}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '../../../ui'
-import { ICON_BY_SERVICE_ID } from '../../../ui/messages'
+import { ICON_BY_SERVICE_ID, isSotaId } from '../../../ui/messages'
 
 export function EmptyConversation({ peer }) {
   const { t } = useTranslation()
@@ -9,7 +9,7 @@ export function EmptyConversation({ peer }) {
     <EmptyState
       icon={ICON_BY_SERVICE_ID.get(peer) ?? 'message-text-outline'}
       title={t('messages.list.emptyTitle')}
-      description={t('messages.conversation.emptyDescription')}
+      description={t(isSotaId(peer) ? 'messages.conversation.sotaUsage' : 'messages.conversation.emptyDescription')}
     />
   )
 }

@@ -4,8 +4,10 @@ import { useSelector } from 'react-redux'
 
 import { selectOwnStationId } from '../../../store/profile'
 import { useStyles } from '../../../styles'
+import { spellCallsign } from '../../../tools/spellCallsign'
 import { Icon, Text, Touchable, useFormatters } from '../../../ui'
 import { STYLE_BY_STATUS } from '../../../ui/messages'
+import { joinDetails } from '../../../ui/stations'
 import { describeMessage, explainStatus } from '../describeMessage'
 import { useRetryAction } from '../useRetryAction'
 
@@ -23,10 +25,21 @@ export function MessageStatus({ message }) {
   // The status text of a missing ack already gives the reason.
   const needsExplanation = message.status === 'failed' && message.failureReason !== 'noAck'
 
+  const context = { ownStationId, t, formatters }
+  const spokenText = joinDetails([
+    describeMessage(message, { ...context, formatId: spellCallsign }),
+    retryAction?.label
+  ])
+
   const statusLine = (
     <View style={styles.line}>
-      <Text variant="caption" color={color} style={[styles.text, isOutgoing && styles.outgoingText]}>
-        {describeMessage(message, { ownStationId, t, formatters })}
+      <Text
+        aria-label={spokenText}
+        variant="caption"
+        color={color}
+        style={[styles.text, isOutgoing && styles.outgoingText]}
+      >
+        {describeMessage(message, context)}
         {retryAction && (
           <Text variant="label" color={color}>
             {` · ${retryAction.label}`}

@@ -17,7 +17,6 @@ export function AppearanceFields() {
   const { setValue } = useFormContext()
   const { symbolTable, symbolCode, comment } = useWatch()
   const commentErrorCode = getValidationError(COMMENT_SCHEMA, comment)
-  const formatError = code => t(`transmit.validation.${code}`)
 
   useEffect(() => {
     if (!pickedSymbol) return
@@ -40,8 +39,7 @@ export function AppearanceFields() {
           length: countCodePoints(comment.trim()),
           maxLength: MAX_COMMENT_LENGTH
         })}
-        errorText={commentErrorCode && formatError(commentErrorCode)}
-        formatError={formatError}
+        errorText={commentErrorCode && t(`transmit.validation.${commentErrorCode}`)}
         style={styles.field}
       />
     </>

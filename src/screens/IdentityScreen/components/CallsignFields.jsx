@@ -34,6 +34,8 @@ export function CallsignFields() {
     label: t('identity.ssidOption', { ssid, meaning: t(`identity.ssidMeanings.${meaning}`) })
   }))
 
+  const formatError = code => t(code === 'ssidInvalid' ? 'identity.typedSsidInvalid' : `transmit.validation.${code}`)
+
   function handleCallsignChange(text) {
     const { callsign, ssid } = parseTypedCallsign(text)
     if (callsign !== parseTypedCallsign(getValues('callsign')).callsign) changeField('licenseConfirmed', false)
@@ -56,9 +58,7 @@ export function CallsignFields() {
       <FormField
         name="callsign"
         label={t('identity.callsign')}
-        formatError={code =>
-          code === 'ssidInvalid' ? t('identity.typedSsidInvalid') : t(`transmit.validation.${code}`)
-        }
+        formatError={formatError}
         {...CALLSIGN_INPUT_PROPS}
         style={styles.field}
         onChangeText={handleCallsignChange}

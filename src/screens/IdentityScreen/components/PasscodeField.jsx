@@ -25,7 +25,6 @@ export function PasscodeField() {
       label={t('identity.passcode')}
       helperText={isMatch ? t('identity.passcodeMatch') : t('identity.passcodeHint')}
       errorText={isEntered && !isMatch && !isIncomplete ? t('identity.passcodeMismatch') : null}
-      formatError={code => t(`transmit.validation.${code}`)}
       isMonospaced
       autoComplete="off"
       inputMode="numeric"

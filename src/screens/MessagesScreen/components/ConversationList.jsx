@@ -7,9 +7,7 @@ import { EmptyInbox } from './EmptyInbox'
 import { InboxBanner } from './InboxBanner'
 import { selectConversations } from '../../../store/messages'
 import { ConversationMenu, NotificationOffer } from '../../../ui/messages'
-
-// The default keeps the first visible row in place, which would hide a conversation that moves above it.
-const NO_SCROLL_ANCHORING = { disabled: true }
+import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
 
 const LIST_HEADER = (
   <>
@@ -41,7 +39,7 @@ export function ConversationList({ newMessageAction }) {
           keyExtractor={getConversationKey}
           renderItem={renderRow}
           ListHeaderComponent={LIST_HEADER}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         />
       )}
       {menu && <ConversationMenu {...menu} onDismiss={() => setMenu({ ...menu, isVisible: false })} />}

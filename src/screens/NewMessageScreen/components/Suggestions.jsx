@@ -1,6 +1,7 @@
 import { normalizeStationId } from '@widepath/aprs'
 import { useTranslation } from 'react-i18next'
 
+import { spellCallsign } from '../../../tools/spellCallsign'
 import { Callsign, ListRow, Section } from '../../../ui'
 import { PeerAvatar } from '../../../ui/messages'
 import { StationRow } from '../../../ui/stations'
@@ -27,6 +28,7 @@ export function Suggestions({ typedText, onSelect, onSubmit }) {
     <>
       {query !== '' && (
         <ListRow
+          aria-label={t('messages.recipient.writeTo', { peer: spellCallsign(query) })}
           icon="message-plus-outline"
           title={t('messages.recipient.writeTo', { peer: query })}
           onPress={onSubmit}

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { PacketRow } from './PacketRow'
 import { MAX_MONITOR_ENTRY_COUNT } from '../../../store/tnc'
 import { ListRow } from '../../../ui'
-
-// By default FlashList keeps the visible rows in position, which would hide new packets above them.
-const SCROLL_ANCHOR_OPTIONS = { disabled: true }
+import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
 
 const getEntryKey = entry => String(entry.id)
 const renderEntry = ({ item }) => <PacketRow entry={item} />
@@ -19,7 +17,7 @@ export function PacketList({ entries }) {
       data={entries}
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
-      maintainVisibleContentPosition={SCROLL_ANCHOR_OPTIONS}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       ListFooterComponent={entries.length === MAX_MONITOR_ENTRY_COUNT ? limitNote : null}
     />
   )

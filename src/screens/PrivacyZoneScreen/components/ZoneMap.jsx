@@ -8,8 +8,7 @@ import { ZoneLayer } from './ZoneLayer'
 import { selectUserPosition } from '../../../store/location'
 import { useStyles } from '../../../styles'
 import { wrapDegrees } from '../../../tools/geodesy'
-import { Chip } from '../../../ui'
-import { BaseMap, MapButton, UserPositionLayer } from '../../../ui/map'
+import { BaseMap, FloatingChip, MapButton, UserPositionLayer } from '../../../ui/map'
 
 /** `zone` is null until it has a centre. */
 export function ZoneMap({ zone, onCenterChange }) {
@@ -34,11 +33,11 @@ export function ZoneMap({ zone, onCenterChange }) {
     <View style={styles.container}>
       <BaseMap onPress={handleMapPress}>
         <ZoneCamera key={cameraKey} zone={zone} />
-        {zone && <ZoneLayer zone={zone} />}
+        <ZoneLayer zone={zone} />
         <UserPositionLayer />
       </BaseMap>
       <View style={styles.hint}>
-        <Chip tone="info" icon="gesture-tap" label={zone ? t('privacyZone.moveHint') : t('privacyZone.placeHint')} />
+        <FloatingChip icon="gesture-tap" label={zone ? t('privacyZone.moveHint') : t('privacyZone.placeHint')} />
       </View>
       {userPosition && (
         <MapButton

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
 import { useStyles } from '../../../styles'
-import { Button, ButtonRow, SegmentedControl, Text, useFormatters } from '../../../ui'
-import { RemoveButton } from '../../../ui/forms'
+import { Button, Section, SegmentedControl, Text, useFormatters } from '../../../ui'
+import { ActionFooter, RemoveButton } from '../../../ui/forms'
 
 const RADII_M = [500, 1000, 2000, 5000]
 
@@ -12,20 +12,19 @@ export function ZonePanel({ radiusM, canSave, canRemove, onRadiusChange, onSave,
   const { t } = useTranslation()
   const { formatMeasurement } = useFormatters()
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Text variant="secondary" color="onSurfaceVariant">
-        {t('privacyZone.description')}
-      </Text>
-      <Text role="heading" variant="section" color="primary">
-        {t('privacyZone.radius')}
-      </Text>
-      <SegmentedControl
-        label={t('privacyZone.radius')}
-        options={RADII_M.map(value => ({ value, label: formatMeasurement('distanceM', value) }))}
-        value={radiusM}
-        onChange={onRadiusChange}
-      />
-      <ButtonRow style={styles.buttons}>
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Section title={t('privacyZone.radius')} isPadded>
+          <SegmentedControl
+            label={t('privacyZone.radius')}
+            options={RADII_M.map(value => ({ value, label: formatMeasurement('distanceM', value) }))}
+            value={radiusM}
+            onChange={onRadiusChange}
+          />
+          <Text variant="secondary" color="onSurfaceVariant">
+            {t('privacyZone.description')}
+          </Text>
+        </Section>
         {canRemove && (
           <RemoveButton
             label={t('privacyZone.remove')}
@@ -34,13 +33,14 @@ export function ZonePanel({ radiusM, canSave, canRemove, onRadiusChange, onSave,
             onConfirm={onRemove}
           />
         )}
+      </ScrollView>
+      <ActionFooter>
         <Button label={t('privacyZone.save')} isDisabled={!canSave} onPress={onSave} />
-      </ButtonRow>
-    </ScrollView>
+      </ActionFooter>
+    </>
   )
 }
 
-const createStyles = ({ space, sizes }) => ({
-  content: { gap: space, padding: sizes.margin },
-  buttons: { marginTop: space }
+const createStyles = ({ space }) => ({
+  content: { paddingBottom: space * 1.5 }
 })

@@ -35,7 +35,7 @@ export function BeaconModeControl() {
         description={t('privacyZone.offer.description')}
         actions={[
           { label: t('privacyZone.offer.decline'), onPress: setup.declineZone },
-          { label: t('privacyZone.offer.accept'), variant: 'primary', onPress: setup.acceptZone }
+          { label: t('privacyZone.offer.accept'), onPress: setup.acceptZone }
         ]}
         onDismiss={setup.cancelSetup}
       />

@@ -11,7 +11,7 @@ export function BleScanResults() {
   const { colors } = useTheme()
   const { t } = useTranslation()
   const { isScanning, devices, errorCode, restartScan } = useBleScan()
-  const restartAction = { label: t('radio.scan.restart'), icon: 'refresh', variant: 'tonal', onPress: restartScan }
+  const restartAction = { label: t('radio.scan.restart'), icon: 'refresh', onPress: restartScan }
 
   if (errorCode) {
     return (
@@ -47,7 +47,7 @@ export function BleScanResults() {
           description={t('radio.scan.scanning')}
         />
       ) : (
-        <Button style={styles.button} {...restartAction} />
+        <Button variant="tonal" style={styles.button} {...restartAction} />
       )}
     </>
   )

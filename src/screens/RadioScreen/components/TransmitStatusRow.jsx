@@ -10,7 +10,7 @@ function getDescriptionKey({ isSelected, reason }) {
   return isSelected ? 'radio.transmitStatus.readyDescription' : 'radio.transmitStatus.notSelected'
 }
 
-/** Says whether beacons and messages go on the air, and leads to the Profile, where that is decided. */
+/** Says whether beacons and messages go on the air. It is a button while the callsign or licence blocks them. */
 export function TransmitStatusRow() {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -21,7 +21,7 @@ export function TransmitStatusRow() {
       leading={isReady ? <Icon name="access-point" color="tertiary" /> : <Icon name="access-point-off" />}
       title={isReady ? t('radio.transmitStatus.ready') : t('radio.transmitStatus.off')}
       description={t(getDescriptionKey(rf))}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true })}
+      onPress={rf.isAllowed ? undefined : () => navigation.navigate('Identity')}
     />
   )
 }

@@ -43,7 +43,12 @@ export function OverlayPicker({ symbol, onPick }) {
       <Text variant="label" color="onSurfaceVariant">
         {t('symbolPicker.overlay')}
       </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.options}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.options}
+      >
         {SYMBOL_TABLES.map(renderOption)}
       </ScrollView>
     </View>

@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native'
 
 import { SymbolCell } from './SymbolCell'
 import { useStyles, useTheme } from '../../../styles'
+import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
 
 const MIN_CELL_WIDTH_PT = 92
 const MIN_COLUMN_COUNT = 2
-const DISABLED_SCROLL_ANCHOR = { disabled: true }
 
 const getSymbolId = ({ symbolTable, symbolCode }) => symbolTable + symbolCode
 
@@ -23,7 +23,7 @@ export function SymbolGrid({ symbols, pickedSymbol, onPick }) {
       keyExtractor={getSymbolId}
       numColumns={Math.max(fittingColumnCount, MIN_COLUMN_COUNT)}
       renderItem={({ item }) => <SymbolCell symbol={item} isChecked={getSymbolId(item) === pickedId} onPick={onPick} />}
-      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHOR}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { ListRow } from '../../../ui'
-import { useTncStatusText } from '../useTncStatusText'
+import { useTncStatusText } from '../../../ui/transmit'
 
 export function RadioStatusRow() {
   const { t } = useTranslation()

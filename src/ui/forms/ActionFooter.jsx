@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useStyles } from '../../styles'
 
 /** Holds a screen's main action below its scrolling content. */
-export function FormFooter({ children }) {
+export function ActionFooter({ children }) {
   const styles = useStyles(createStyles)
   return <View style={styles.footer}>{children}</View>
 }

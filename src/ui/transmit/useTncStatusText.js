@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectPacketCounts, selectTncKind, selectTncLink } from '../../store/tnc'
-import { useFormatters } from '../../ui'
+import { useFormatters } from '../hooks/useFormatters'
 
 /** Returns a one-line status such as "Connected · 128 in, 6 out". */
 export function useTncStatusText() {

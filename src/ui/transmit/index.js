@@ -1,0 +1,3 @@
+export * from './TransmitPathControl'
+export * from './useRemedyAction'
+export * from './useTncStatusText'
