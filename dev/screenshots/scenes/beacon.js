@@ -1,5 +1,6 @@
 import { expireFixRequest } from '../../../src/store/beacon/actions/fixActions'
 import { updateProfile } from '../../../src/store/profile'
+import { connectFakeTnc } from '../../fakes/connectFakeTnc'
 import { HOME_POSITION, OPERATOR_PROFILE } from '../../preview/phone/presets'
 
 const MANUAL_PROFILE = { ...OPERATOR_PROFILE, beaconMode: 'manual' }
@@ -25,6 +26,13 @@ export const scenes = [
     profile: { ...INTERVAL_PROFILE, transmitVia: 'both' },
     permissions: { location: 'granted', backgroundLocation: 'requestable' },
     arrange: waitForStatus('sent'),
+    act: ({ tap }) => tap('beacon.status')
+  },
+  {
+    name: 'rfNotSelected',
+    tab: 'Map',
+    profile: { ...MANUAL_PROFILE, passcode: null },
+    arrange: ({ store }) => connectFakeTnc(store),
     act: ({ tap }) => tap('beacon.status')
   },
   { name: 'locating', tab: 'Profile', profile: MANUAL_PROFILE, position: null, act: tapBeacon },

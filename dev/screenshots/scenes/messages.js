@@ -75,7 +75,7 @@ const arrangeHistory =
   }
 
 const replaceKeyListing = getAllKeys => services => Object.assign(services.storage, { getAllKeys })
-const goOffline = ({ disconnectNetwork }) => disconnectNetwork()
+const simulateOffline = ({ disconnectNetwork }) => disconnectNetwork()
 
 function receiveMessage({ services }, sender, text) {
   services.inbox.addMessage({ sender, addressee: OWN_STATION_ID, text })
@@ -97,7 +97,7 @@ const LIST_STATES = [
   { name: 'list' },
   { name: 'listEmpty', arrange: null },
   { name: 'listNoCallsign', profile: null, arrange: null },
-  { name: 'listOffline', act: goOffline },
+  { name: 'listOffline', act: simulateOffline },
   { name: 'listLoading', configure: replaceKeyListing(() => new Promise(() => {})), arrange: null },
   { name: 'listNotificationOffer', permissions: { notifications: 'requestable' } },
   { name: 'listMenu', act: ({ longPress }) => longPress('Heading down soon') },
@@ -132,14 +132,20 @@ const CONVERSATION_STATES = [
   { name: 'licenseUnconfirmed', profile: { ...OPERATOR_PROFILE, licenseConfirmed: false } },
   { name: 'tncDisconnected', profile: { ...OPERATOR_PROFILE, transmitVia: 'rf' } },
   { name: 'onePath', profile: { ...OPERATOR_PROFILE, transmitVia: 'both' } },
-  { name: 'offline', act: goOffline },
+  { name: 'offline', act: simulateOffline },
   {
     name: 'offlineWithRadio',
     profile: { ...OPERATOR_PROFILE, transmitVia: 'both' },
     async act(controls) {
       await connectFakeTnc(controls.store)
-      goOffline(controls)
+      simulateOffline(controls)
     }
+  },
+  {
+    name: 'summitSpot',
+    route: { name: 'Conversation', params: { peer: 'SOTA' } },
+    arrange: ({ store }) => connectFakeTnc(store),
+    act: simulateOffline
   },
   { name: 'notAddressable', route: { name: 'Conversation', params: { peer: 'AID 3' } }, arrange: null },
   {

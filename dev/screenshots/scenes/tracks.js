@@ -23,7 +23,7 @@ const configureFixes = changes => services => {
   return storeTrack(services.storage, { ...track, fixes: track.fixes.map(fix => ({ ...fix, ...changes })) })
 }
 
-/** Returns a `configure` function after which `readItem` answers each read of a key that matches `keyPattern`. */
+/** Returns a `configure` function after which `readItem` handles each read of a key that matches `keyPattern`. */
 const configureReads = (keyPattern, readItem) => async services => {
   await storeSampleTracks(services)
   const { getItem } = services.storage

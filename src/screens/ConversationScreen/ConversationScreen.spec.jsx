@@ -7,6 +7,7 @@ import { addInboxMessage, getInternetPayloads, updateLastDelivery } from '../../
 import { advanceTime, renderApp } from '../../../test/support/renderApp'
 import { selectUnreadCount } from '../../store/messages'
 import { selectHasPermission } from '../../store/permissions'
+import { selectProfile } from '../../store/profile'
 
 function renderConversation({ peer = 'Q2DEF', profile, ...options } = {}) {
   const route = { name: 'Conversation', params: { peer } }
@@ -22,6 +23,11 @@ async function renderSentMessage(options) {
   await app.user.press(getButton('Send'))
   await advanceTime(100)
   return app
+}
+
+async function deleteSentMessage(user) {
+  await user.longPress(getButton('You: hello'))
+  await user.press(getButton('Delete'))
 }
 
 describe('composer', () => {
@@ -61,6 +67,47 @@ describe('composer', () => {
     await renderConversation({ profile: { transmitVia: 'both' } })
 
     expect(screen.getByText('Sending over the internet only: your TNC is not connected.')).toBeOnTheScreen()
+  })
+})
+
+describe('composer with a connected TNC that is not a transmit path', () => {
+  const renderWithTnc = profile => renderConversation({ profile, arrange: ({ store }) => connectFakeTnc(store) })
+
+  it('does not offer RF while the internet path works', async () => {
+    await renderWithTnc()
+
+    expect(screen.queryByText('Transmit by radio')).toBeNull()
+  })
+
+  it('adds RF to the internet path on request while offline', async () => {
+    const { services, store, user } = await renderWithTnc()
+    await act(async () => services.network.setValue(false))
+
+    await user.press(getButton('Transmit by radio'))
+
+    expect(selectProfile(store.getState()).transmitVia).toBe('both')
+  })
+
+  it('replaces the internet path with RF on request when there is no passcode', async () => {
+    const { store, user } = await renderWithTnc({ passcode: null })
+
+    await user.press(getButton('Transmit by radio'))
+
+    expect(selectProfile(store.getState()).transmitVia).toBe('rf')
+  })
+})
+
+describe('composer for a service', () => {
+  it('shows an example of the message syntax', async () => {
+    await renderConversation({ peer: 'SOTA' })
+
+    expect(screen.getByText('G/LD-001 145.500 FM')).toBeOnTheScreen()
+  })
+
+  it('disables autocorrection', async () => {
+    await renderConversation({ peer: 'SOTA' })
+
+    expect(screen.getByLabelText('Message')).toHaveProp('autoCorrect', false)
   })
 })
 
@@ -110,14 +157,20 @@ describe('outgoing message', () => {
     expect(services.device.clipboardText).toBe('hello')
   })
 
-  it('is deleted from its menu, with undo', async () => {
+  it('is deleted from its menu', async () => {
     const { user } = await renderSentMessage()
 
-    await user.longPress(getButton('You: hello'))
-    await user.press(getButton('Delete'))
+    await deleteSentMessage(user)
 
     expect(screen.queryByLabelText('You: hello')).toBeNull()
+  })
+
+  it('is restored by Undo after its deletion', async () => {
+    const { user } = await renderSentMessage()
+    await deleteSentMessage(user)
+
     await user.press(getButton('Undo'))
+
     expect(getButton('You: hello')).toBeOnTheScreen()
   })
 })
@@ -136,7 +189,7 @@ describe('incoming message', () => {
   it('is labelled with its addressee if that is another own SSID', async () => {
     await renderIncomingMessage({ addressee: 'Q1ABC-9' })
 
-    expect(screen.getByText(/ · to Q1ABC-9$/)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/ · to Q 1 A B C - 9$/)).toHaveTextContent(/ · to Q1ABC-9$/)
   })
 
   it('appears under the day of its arrival', async () => {

@@ -102,7 +102,7 @@ describe('IdentityScreen', () => {
     expect(getProfile()).toMatchObject({ symbolTable: 'H', symbolCode: '>' })
   })
 
-  it('keeps typed text when the user decides not to leave', async () => {
+  it('keeps typed text when the user cancels closing the screen', async () => {
     const { enterText, pressControl } = await renderIdentity(OPERATOR_PROFILE)
 
     await enterText('Comment', 'QRV')

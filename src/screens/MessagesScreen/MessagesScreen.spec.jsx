@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { OPERATOR_PROFILE } from '../../../test/support/createTestStore'
 import { addInboxMessage } from '../../../test/support/messages/messagesStore'
@@ -41,6 +41,14 @@ it('marks a conversation as read from its menu', async () => {
   await user.press(getButton('Mark as read'))
 
   expect(selectUnreadCount(store.getState())).toBe(0)
+})
+
+it('opens the menu of a conversation through a screen reader action', async () => {
+  await renderMessages()
+
+  fireEvent(getButton(/^Q 2 D E F/), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } })
+
+  expect(await screen.findByRole('button', { name: 'Mark as read' })).toBeOnTheScreen()
 })
 
 it('deletes a conversation after a confirmation', async () => {

@@ -30,6 +30,7 @@ async function submitRecipient(text) {
 it.each([
   [' q1abcd ', 'Q1ABCD'],
   ['ｑ２ｄｅｆ－９', 'Q2DEF-9'],
+  ['Q2DEF–9', 'Q2DEF-9'],
   ['Q2DEF-0', 'Q2DEF'],
   ['wlnk-1', 'WLNK-1'],
   ['QK2FABC', 'QK2FABC'],

@@ -76,7 +76,7 @@ describe('the offer', () => {
 })
 
 describe('without prices', () => {
-  it('shows a placeholder while the store has not answered', async () => {
+  it('shows a placeholder while the store has not responded', async () => {
     await renderPaywall({ services: { billing: { ...createFakeBilling(), getPlans: () => new Promise(() => {}) } } })
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
@@ -140,7 +140,7 @@ describe('a purchase', () => {
     expect(hasDispatchedPendingAction(store)).toBe(true)
   })
 
-  it('starts premium without the blocked action when it is approved after the user has left', async () => {
+  it('starts premium without the blocked action when it is approved after the Paywall has closed', async () => {
     const { store, services, user } = await attemptPurchase('pending')
     await pressButton(user, 'Back')
 

@@ -102,7 +102,7 @@ describe('choosing an automatic mode', () => {
     expect(screen.getByText('Paused in your privacy zone')).toBeOnTheScreen()
   })
 
-  it('stays off if the user leaves without saving the zone', async () => {
+  it('stays off if the zone editor closes without saving', async () => {
     const app = await chooseSmartMode()
 
     await pressButton(app, 'Set a zone')
@@ -122,7 +122,7 @@ describe('choosing an automatic mode', () => {
   it.each([
     ['Continue', 'granted'],
     ['Not now', 'requestable']
-  ])('after "%s" in the disclosure leaves background location %s', async (buttonName, expectedStatus) => {
+  ])('after "%s" in the disclosure has the background location status %s', async (buttonName, expectedStatus) => {
     const app = await chooseSmartMode(FOREGROUND_ONLY)
 
     await pressButton(app, buttonName)

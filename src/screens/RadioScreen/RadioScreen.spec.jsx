@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { connectFakeTnc, TCP_TNC_CONFIG } from '../../../dev/fakes/connectFakeTnc'
 import { OPERATOR_PROFILE } from '../../../test/support/createTestStore'
 import { advanceTime, renderApp } from '../../../test/support/renderApp'
+import { selectProfile } from '../../store/profile'
 import { selectRfPath, selectTncConfig, transmitLine } from '../../store/tnc'
 
 const LINE = 'Q1ABC-7>APZWDP:>hi'
@@ -110,7 +111,7 @@ describe('RadioScreen: network form', () => {
     expect(screen.getByLabelText('Host')).toHaveDisplayValue('digipi')
   })
 
-  it('asks before leaving with an address that was typed but not used', async () => {
+  it('requires a confirmation to close with an unsubmitted address', async () => {
     const { user } = await renderFormWithHost('digipi')
 
     await user.press(getButton('Back'))
@@ -198,7 +199,23 @@ describe('RadioScreen: saved TNC', () => {
   it('says that nothing goes on the air while the profile transmits by internet only', async () => {
     await renderRadio({ profile: { ...OPERATOR_PROFILE, transmitVia: 'internet' }, arrange: connectBle })
 
-    expect(getButton('Not transmitting by radio')).toHaveTextContent(/In Profile, choose to transmit through Radio/)
+    expect(screen.getByText('Not transmitting by radio')).toBeOnTheScreen()
+  })
+
+  it('selects RF as the transmit path', async () => {
+    const { user, store } = await renderRadio({ profile: OPERATOR_PROFILE, arrange: connectBle })
+
+    await user.press(screen.getByRole('radio', { name: 'Radio' }))
+
+    expect(selectProfile(store.getState()).transmitVia).toBe('rf')
+  })
+
+  it('leads a listener to the callsign form', async () => {
+    const { user } = await renderRadio({ arrange: connectBle })
+
+    await user.press(getButton('Not transmitting by radio'))
+
+    expect(screen.getByLabelText('Callsign')).toBeOnTheScreen()
   })
 })
 

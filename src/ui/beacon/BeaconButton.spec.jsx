@@ -47,6 +47,17 @@ describe('BeaconButton', () => {
     expect(screen.getByText(/^No GPS fix within 30 seconds/)).toBeOnTheScreen()
   })
 
+  it('replaces its sheet with the screen that resolves a block', async () => {
+    const { user } = await renderMap({ transmitVia: 'rf' })
+    await user.press(screen.getByRole('button', { name: 'Beacon status' }))
+
+    await user.press(screen.getByRole('button', { name: 'Open Radio' }))
+    await advanceTime(1000)
+
+    expect(screen.getByRole('heading', { name: 'Connect a TNC' })).toBeOnTheScreen()
+    expect(screen.queryByText('Open Radio')).not.toBeOnTheScreen()
+  })
+
   it('stops automatic beacons from its sheet', async () => {
     const { user, store } = await renderMap({ beaconMode: 'smart' })
 

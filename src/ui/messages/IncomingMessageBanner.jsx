@@ -8,12 +8,19 @@ import { useDispatch, useSelector } from 'react-redux'
 import { dismissBanner, selectMessageBanner } from '../../store/messages'
 import { requestRoute } from '../../store/runtime'
 import { useStyles } from '../../styles'
+import { spellCallsign } from '../../tools/spellCallsign'
 import { Icon } from '../Icon'
 import { IconButton } from '../IconButton'
 import { Text } from '../Text'
 import { Touchable } from '../Touchable'
 
 const DISPLAY_DURATION_MS = 7000
+
+function getSpokenText({ title, body, route }) {
+  const { peer } = route.params
+  const spokenTitle = peer ? title.split(peer).join(spellCallsign(peer)) : title
+  return `${spokenTitle}: ${body}`
+}
 
 /** Announces new messages above whichever screen is open. */
 export function IncomingMessageBanner() {
@@ -25,7 +32,7 @@ export function IncomingMessageBanner() {
 
   useEffect(() => {
     if (!banner) return undefined
-    AccessibilityInfo.announceForAccessibility(`${banner.title}: ${banner.body}`)
+    AccessibilityInfo.announceForAccessibility(getSpokenText(banner))
     const timerId = setTimeout(() => dispatch(dismissBanner()), DISPLAY_DURATION_MS)
     return () => clearTimeout(timerId)
   }, [banner, dispatch])

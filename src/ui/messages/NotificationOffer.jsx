@@ -9,7 +9,7 @@ import { usePermission } from '../hooks/usePermission'
 import { Icon } from '../Icon'
 import { Text } from '../Text'
 
-/** Explains the notification permission before the system asks for it. Either answer closes it permanently. */
+/** Explains the notification permission before the system asks for it. Either button closes it permanently. */
 export function NotificationOffer() {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()

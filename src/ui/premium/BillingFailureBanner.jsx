@@ -14,7 +14,7 @@ const APPEARANCES_BY_CODE = {
   pending: { icon: 'clock-outline', tone: 'warning' }
 }
 
-/** Says why the last purchase or restore gave no premium, until the user leaves the screen. */
+/** Says why the last purchase or restore gave no premium, until the screen loses focus. */
 export function BillingFailureBanner({ style }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()

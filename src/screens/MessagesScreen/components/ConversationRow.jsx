@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectDraft } from '../../../store/messages'
 import { useStyles } from '../../../styles'
 import { isSameDay } from '../../../tools/isSameDay'
 import { spellCallsign } from '../../../tools/spellCallsign'
-import { Callsign, CountBadge, Divider, Icon, ListRow, Text, useFormatters, useServerNow } from '../../../ui'
+import { Callsign, CountBadge, Icon, SummaryRow, Text, useFormatters, useServerNow } from '../../../ui'
 import { PeerAvatar, STYLE_BY_STATUS } from '../../../ui/messages'
 
 function useMessageTime(message) {
@@ -37,54 +36,39 @@ export const ConversationRow = memo(function ConversationRow({ peer, lastMessage
     time
   ]
 
-  const summary = (
-    <View style={styles.texts}>
-      <View style={styles.titleLine}>
-        <Callsign stationId={peer} />
-        <Text variant={hasUnread ? 'label' : 'caption'} color={hasUnread ? 'primary' : 'onSurfaceVariant'}>
-          {time}
-        </Text>
-      </View>
-      <View style={styles.previewLine}>
-        {status && <Icon name={STYLE_BY_STATUS[status].icon} color={STYLE_BY_STATUS[status].color} size={16} />}
-        {isDraftShown && <Icon name="pencil-outline" color="primary" size={16} />}
-        <Text
-          variant="secondary"
-          color={hasUnread ? 'onSurface' : 'onSurfaceVariant'}
-          numberOfLines={1}
-          style={styles.preview}
-        >
-          {preview}
-        </Text>
-        {hasUnread && <CountBadge count={unreadCount} />}
-      </View>
-    </View>
+  const timeText = (
+    <Text variant={hasUnread ? 'label' : 'caption'} color={hasUnread ? 'primary' : 'onSurfaceVariant'}>
+      {time}
+    </Text>
   )
+  const openMenu = () => onOpenMenu({ peer, hasUnread })
 
   return (
-    <>
-      <ListRow
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        leading={<PeerAvatar peer={peer} />}
-        title={summary}
-        trailing={null}
-        onPress={() => navigation.navigate('Conversation', { peer })}
-        onLongPress={() => onOpenMenu({ peer, hasUnread })}
-      />
-      <Divider />
-    </>
+    <SummaryRow
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityActions={[{ name: 'longpress', label: t('common.moreActions') }]}
+      leading={<PeerAvatar peer={peer} />}
+      title={<Callsign stationId={peer} />}
+      titleAccessory={timeText}
+      onPress={() => navigation.navigate('Conversation', { peer })}
+      onLongPress={openMenu}
+      onAccessibilityAction={openMenu}
+    >
+      {status && <Icon name={STYLE_BY_STATUS[status].icon} color={STYLE_BY_STATUS[status].color} size={16} />}
+      {isDraftShown && <Icon name="pencil-outline" color="primary" size={16} />}
+      <Text
+        variant="secondary"
+        color={hasUnread ? 'onSurface' : 'onSurfaceVariant'}
+        numberOfLines={1}
+        style={styles.preview}
+      >
+        {preview}
+      </Text>
+      {hasUnread && <CountBadge count={unreadCount} />}
+    </SummaryRow>
   )
 })
 
-const createStyles = ({ space }) => ({
-  texts: { gap: space / 4, paddingVertical: space / 2 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space
-  },
-  previewLine: { flexDirection: 'row', alignItems: 'center', gap: space / 2 },
+const createStyles = () => ({
   preview: { flex: 1 }
 })

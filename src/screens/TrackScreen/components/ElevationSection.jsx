@@ -6,7 +6,7 @@ import { Card, MeasurementGrid, Section } from '../../../ui'
 import { ChartPlaceholder } from '../../../ui/charts'
 import { TrackFigure } from '../../../ui/tracks'
 
-const PLOT_HEIGHT = 96
+const PLOT_HEIGHT_PT = 96
 
 /** `points` is undefined while the track loads. */
 export const ElevationSection = memo(function ElevationSection({ statistics, points, onTouchedPointChange }) {
@@ -23,9 +23,9 @@ export const ElevationSection = memo(function ElevationSection({ statistics, poi
           </MeasurementGrid>
         )}
         {points ? (
-          <ElevationProfile points={points} plotHeight={PLOT_HEIGHT} onTouchedPointChange={onTouchedPointChange} />
+          <ElevationProfile points={points} plotHeight={PLOT_HEIGHT_PT} onTouchedPointChange={onTouchedPointChange} />
         ) : (
-          <ChartPlaceholder plotHeight={PLOT_HEIGHT} />
+          <ChartPlaceholder plotHeight={PLOT_HEIGHT_PT} />
         )}
       </Card>
     </Section>

@@ -1,14 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { exportTrack } from '../../../store/tracks'
-import { useStyles } from '../../../styles'
 import { Banner, Button } from '../../../ui'
+import { ActionFooter } from '../../../ui/forms'
 
 export function ExportBar({ trackId, isEmpty }) {
-  const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [isExporting, setIsExporting] = useState(false)
@@ -23,7 +21,7 @@ export function ExportBar({ trackId, isEmpty }) {
   }
 
   return (
-    <View style={styles.bar}>
+    <ActionFooter>
       {isEmpty && <Banner icon="information-outline" tone="neutral" message={t('tracks.export.results.empty')} />}
       {errorCode && (
         <Banner icon="alert-circle-outline" tone="error" message={t(`tracks.export.results.${errorCode}`)} />
@@ -35,16 +33,6 @@ export function ExportBar({ trackId, isEmpty }) {
         isBusy={isExporting}
         onPress={handleExport}
       />
-    </View>
+    </ActionFooter>
   )
 }
-
-const createStyles = ({ colors, space, sizes }) => ({
-  bar: {
-    gap: space,
-    paddingHorizontal: sizes.margin,
-    paddingVertical: space,
-    borderTopWidth: 1,
-    borderTopColor: colors.outlineVariant
-  }
-})

@@ -21,7 +21,7 @@ export function TrackDetails({ track }) {
         icon="file-alert-outline"
         title={t('tracks.unreadable.title')}
         description={t('tracks.unreadable.description')}
-        action={{ label: t('common.retry'), variant: 'tonal', onPress: reloadOutline }}
+        action={{ label: t('common.retry'), icon: 'refresh', variant: 'tonal', onPress: reloadOutline }}
       />
     )
   }

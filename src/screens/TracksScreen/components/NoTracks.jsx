@@ -22,7 +22,7 @@ export function NoTracks() {
           icon="file-alert-outline"
           title={t('tracks.loadFailed.title')}
           description={t('tracks.loadFailed.description')}
-          action={{ label: t('common.retry'), onPress: () => dispatch(loadTracks()) }}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: () => dispatch(loadTracks()) }}
         />
       </ScrollContent>
     )

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { TrackThumbnail } from './TrackThumbnail'
 import { selectTrackById } from '../../../store/tracks'
-import { Divider, ListRow, Text, useFormatters, useNow } from '../../../ui'
+import { ListRow, Text, useFormatters, useNow } from '../../../ui'
 
 export const TrackRow = memo(function TrackRow({ trackId }) {
   const { t } = useTranslation()
@@ -17,23 +17,21 @@ export const TrackRow = memo(function TrackRow({ trackId }) {
 
   const distance = formatMeasurement('distanceM', track.statistics.distanceM)
   return (
-    <>
-      <ListRow
-        leading={<TrackThumbnail path={track.thumbnailPath} />}
-        title={
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {track.name}
-          </Text>
-        }
-        description={t('tracks.rowSummary', { distance, duration: formatDuration(track.durationMs) })}
-        trailing={
-          <Text variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
-            {formatDay(track.startedAt, now)}
-          </Text>
-        }
-        onPress={() => navigation.navigate('Track', { trackId })}
-      />
-      <Divider />
-    </>
+    <ListRow
+      hasDivider
+      leading={<TrackThumbnail path={track.thumbnailPath} />}
+      title={
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {track.name}
+        </Text>
+      }
+      description={t('tracks.rowSummary', { distance, duration: formatDuration(track.durationMs) })}
+      trailing={
+        <Text variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+          {formatDay(track.startedAt, now)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Track', { trackId })}
+    />
   )
 })
