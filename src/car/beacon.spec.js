@@ -34,7 +34,7 @@ describe('one beacon', () => {
     services.outbox.updateDelivery(id, { status: 'failed', failureReason: 'loginRefused' })
     await waitForCar()
 
-    expect(car.getAlert()).toEqual(['Beacon not sent', 'The APRS network did not accept your callsign.'])
+    expect(car.getAlert()).toEqual(['Beacon not sent', 'The APRS network didn’t accept your callsign.'])
   })
 
   it('waits for a connection while offline', async () => {
@@ -56,7 +56,7 @@ describe('one beacon', () => {
 
   it.each([
     ['No callsign is set.', {}],
-    ['Your license isn’t confirmed.', { profile: { ...MANUAL_PROFILE, licenseConfirmed: false } }],
+    ['Your licence isn’t confirmed.', { profile: { ...MANUAL_PROFILE, licenseConfirmed: false } }],
     ['The passcode is invalid.', { profile: { ...MANUAL_PROFILE, passcode: 1 } }],
     ['Your radio isn’t connected.', { profile: { ...MANUAL_PROFILE, transmitVia: 'rf' } }],
     ['Widepath isn’t allowed to use your location.', { profile: MANUAL_PROFILE, permissions: { location: 'blocked' } }]

@@ -127,7 +127,7 @@ describe('camera', () => {
     [4, 12],
     [1e9, 18],
     [-1, 10]
-  ])('answers a pinch of scale %d with zoom %d', async (scale, expectedZoom) => {
+  ])('converts a pinch of scale %d to zoom %d', async (scale, expectedZoom) => {
     const { map } = await renderCarMap()
 
     await applyChange(() => map.onDidUpdateZoomGestureWithCenter({ x: 0, y: 0 }, scale))

@@ -49,7 +49,7 @@ describe('composer', () => {
   it.each([
     ['Use at most 67 characters.', {}, 'x'.repeat(68)],
     ['Too long for one packet. Remove a few emoji.', {}, '👋'.repeat(67)],
-    ['APRS cannot carry line breaks, tabs or the characters { | ~', {}, 'one\ntwo'],
+    ['APRS can’t carry line breaks, tabs or the characters { | ~', {}, 'one\ntwo'],
     ['Invalid passcode', { profile: { passcode: 1 } }, 'hi'],
     ['Connect your TNC to transmit by radio.', { profile: { transmitVia: 'rf' } }, 'hi'],
     ['This name can’t receive messages.', { peer: 'AID 3' }, 'hi'],
@@ -63,10 +63,18 @@ describe('composer', () => {
     expect(screen.getByText(expectedReason)).toBeOnTheScreen()
   })
 
+  it('offers a TNC instead of the passcode form while offline', async () => {
+    const { services } = await renderConversation({ profile: { passcode: null } })
+
+    await act(async () => services.network.setValue(false))
+
+    expect(getButton('Connect a TNC')).toBeOnTheScreen()
+  })
+
   it('names the remaining path when one of two is unavailable', async () => {
     await renderConversation({ profile: { transmitVia: 'both' } })
 
-    expect(screen.getByText('Sending over the internet only: your TNC is not connected.')).toBeOnTheScreen()
+    expect(screen.getByText('Sending over the internet only: your TNC isn’t connected.')).toBeOnTheScreen()
   })
 })
 
@@ -117,7 +125,7 @@ describe('outgoing message', () => {
     [{ status: 'acked' }, / · Delivered$/],
     [{ status: 'rejected' }, / · Rejected · Retry$/],
     [{ status: 'failed', failureReason: 'noAck', transmitCount: 4 }, / · No answer after 4 tries · Retry$/],
-    [{ status: 'failed', failureReason: 'loginRefused' }, 'The APRS network did not accept your callsign.']
+    [{ status: 'failed', failureReason: 'loginRefused' }, 'The APRS network didn’t accept your callsign.']
   ])('with the delivery %j shows %s', async (delivery, expectedText) => {
     const { services } = await renderSentMessage()
 

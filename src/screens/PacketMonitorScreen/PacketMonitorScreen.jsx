@@ -2,14 +2,14 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { EmptyMonitor } from './components/EmptyMonitor'
+import { PacketList } from './components/PacketList'
+import { formatPacketLog } from './packetText'
 import { copyText } from '../../store/notices'
 import { selectMonitorEntries } from '../../store/tnc'
 import { useStyles } from '../../styles'
 import { Banner, Screen } from '../../ui'
 import { useTncStatusText } from '../../ui/transmit'
-import { EmptyMonitor } from './components/EmptyMonitor'
-import { PacketList } from './components/PacketList'
-import { formatPacketLog } from './packetText'
 
 export function PacketMonitorScreen() {
   const styles = useStyles(createStyles)

@@ -81,7 +81,7 @@ describe('PacketMonitorScreen', () => {
   it('leads to the Radio screen while no TNC is connected', async () => {
     const { user } = await renderApp({ route: ROUTE })
 
-    await user.press(getButton('Open Radio'))
+    await user.press(getButton('Connect a TNC'))
 
     expect(screen.getByRole('heading', { name: 'Connect a TNC' })).toBeOnTheScreen()
   })

@@ -85,7 +85,7 @@ describe('without prices', () => {
   it('reports a store that sells no plan as unavailable', async () => {
     await renderPaywall({ services: { billing: createFakeBilling({ plans: [] }) } })
 
-    expect(screen.getByText("The store isn't available")).toBeOnTheScreen()
+    expect(screen.getByText('The store isn’t available')).toBeOnTheScreen()
   })
 
   it('loads them on a retry after a store failure', async () => {
@@ -99,7 +99,7 @@ describe('without prices', () => {
 
   it('loads them when the phone reconnects', async () => {
     const { services } = await renderPaywall({ arrange: app => app.services.network.setValue(false) })
-    expect(screen.getByText("Prices will appear when you're back online.")).toBeOnTheScreen()
+    expect(screen.getByText('Prices will appear when you’re back online.')).toBeOnTheScreen()
 
     await applyServiceChange(() => services.network.setValue(true))
 
@@ -116,9 +116,9 @@ describe('a purchase', () => {
   })
 
   it.each([
-    ['cancelled', "Canceled. You haven't been charged."],
+    ['cancelled', 'Cancelled. You haven’t been charged.'],
     ['pending', /^Your payment is waiting for approval/],
-    ['failed', /^The store couldn't finish/]
+    ['failed', /^The store couldn’t finish/]
   ])('shows a message and completes nothing when it is %s', async (outcome, expectedText) => {
     const { store } = await attemptPurchase(outcome)
 

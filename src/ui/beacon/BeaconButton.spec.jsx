@@ -50,12 +50,13 @@ describe('BeaconButton', () => {
   it('replaces its sheet with the screen that resolves a block', async () => {
     const { user } = await renderMap({ transmitVia: 'rf' })
     await user.press(screen.getByRole('button', { name: 'Beacon status' }))
-
-    await user.press(screen.getByRole('button', { name: 'Open Radio' }))
     await advanceTime(1000)
 
-    expect(screen.getByRole('heading', { name: 'Connect a TNC' })).toBeOnTheScreen()
-    expect(screen.queryByText('Open Radio')).not.toBeOnTheScreen()
+    await user.press(screen.getByRole('button', { name: 'Connect a TNC' }))
+    await advanceTime(1000)
+
+    expect(screen.getByRole('heading', { name: 'Radio' })).toBeOnTheScreen()
+    expect(screen.queryByText('Nothing sent yet')).not.toBeOnTheScreen()
   })
 
   it('stops automatic beacons from its sheet', async () => {

@@ -34,7 +34,7 @@ export function ConversationMenu({ peer, hasUnread = false, isVisible, onDismiss
 
   return (
     <>
-      <ActionSheet title={peer} actions={actions.filter(Boolean)} isVisible={isVisible} onDismiss={onDismiss} />
+      <ActionSheet stationId={peer} actions={actions.filter(Boolean)} isVisible={isVisible} onDismiss={onDismiss} />
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive

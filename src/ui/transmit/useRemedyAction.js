@@ -9,6 +9,8 @@ function selectLimitationReason(state) {
   const { reason, onlyPath, internet, rf } = selectTransmitAvailability(state)
   const isInternetUsable = internet.isAllowed && internet.isReachable
   if (!isInternetUsable && rf.isAllowed && !rf.isSelected) return 'rfNotSelected'
+  // Without a connection, a passcode would not help.
+  if (reason && !internet.isReachable) return rf.reason
   return onlyPath ? (internet.reason ?? rf.reason) : reason
 }
 
@@ -31,7 +33,7 @@ export function useRemedyAction() {
     case 'noCallsign':
       return { label: t('messages.actions.openProfile'), onPress: openProfile }
     case 'tncDisconnected':
-      return { label: t('messages.actions.openRadio'), onPress: () => navigate('Radio') }
+      return { label: t('radio.picker.title'), onPress: () => navigate('Radio') }
     default:
       return { label: t('messages.actions.openIdentity'), onPress: () => navigate('Identity') }
   }

@@ -6,8 +6,8 @@ import { ConversationRow } from './ConversationRow'
 import { EmptyInbox } from './EmptyInbox'
 import { InboxBanner } from './InboxBanner'
 import { selectConversations } from '../../../store/messages'
+import { FIXED_SCROLL_OFFSET } from '../../../ui'
 import { ConversationMenu, NotificationOffer } from '../../../ui/messages'
-import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
 
 const LIST_HEADER = (
   <>

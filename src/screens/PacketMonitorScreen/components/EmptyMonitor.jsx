@@ -20,7 +20,7 @@ export function EmptyMonitor() {
     )
   }
   const action = {
-    label: t('monitor.openRadio'),
+    label: t('radio.picker.title'),
     onPress: () => navigation.navigate('Radio', undefined, { pop: true })
   }
   return (

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { PacketRow } from './PacketRow'
 import { MAX_MONITOR_ENTRY_COUNT } from '../../../store/tnc'
-import { ListRow } from '../../../ui'
-import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
+import { FIXED_SCROLL_OFFSET, ListRow } from '../../../ui'
 
 const getEntryKey = entry => String(entry.id)
 const renderEntry = ({ item }) => <PacketRow entry={item} />

@@ -11,7 +11,7 @@ import { Callsign, Icon, Text, Touchable } from '../../../ui'
 import { StationSymbol } from '../../../ui/symbols'
 
 function describeReadiness({ reason, onlyPath }) {
-  if (reason) return { icon: 'alert-circle', color: 'error', textKey: `transmit.reasons.${reason}` }
+  if (reason) return { icon: 'alert-circle', color: 'error', textKey: `beacon.captions.${reason}` }
   if (onlyPath) return { icon: 'alert-circle', color: 'tertiary', textKey: `profile.onlyPath.${onlyPath}` }
   return { icon: 'check-circle', color: 'success', textKey: 'profile.readyToTransmit' }
 }

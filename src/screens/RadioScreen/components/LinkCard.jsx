@@ -24,7 +24,7 @@ export function LinkCard({ config }) {
   const link = useSelector(selectTncLink)
   return (
     <Card style={styles.card}>
-      <StatusHeading tone="info" {...describeTnc(config, t)} />
+      <StatusHeading role="heading" tone="info" {...describeTnc(config, t)} />
       <View style={styles.status}>
         <Chip aria-live="polite" label={t(`radio.status.${link.status}`)} {...CHIP_PROPS_BY_STATUS[link.status]} />
         {link.reconnectAt !== null && <ReconnectCountdown key={link.reconnectAt} reconnectAt={link.reconnectAt} />}

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 
 import { SymbolCell } from './SymbolCell'
 import { useStyles, useTheme } from '../../../styles'
-import { FIXED_SCROLL_OFFSET } from '../../../ui/stations'
+import { FIXED_SCROLL_OFFSET } from '../../../ui'
 
 const MIN_CELL_WIDTH_PT = 92
 const MIN_COLUMN_COUNT = 2

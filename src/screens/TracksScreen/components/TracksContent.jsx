@@ -7,7 +7,7 @@ import { NoTracks } from './NoTracks'
 import { PlanUsage } from './PlanUsage'
 import { TrackRow } from './TrackRow'
 import { selectHasRecording, selectTrackIds, selectTracksLoadStatus } from '../../../store/tracks'
-import { SkeletonList , FIXED_SCROLL_OFFSET } from '../../../ui'
+import { FIXED_SCROLL_OFFSET, SkeletonList } from '../../../ui'
 
 const getKey = trackId => trackId
 const renderRow = ({ item }) => <TrackRow trackId={item} />
