@@ -1,6 +1,7 @@
 const nodeJestConfig = require('./test/support/nodeJestConfig')
 
 const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@?firebase',
   '@?react-native',
   '@iternio',
   '@react-navigation',
@@ -26,7 +27,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.js'],
       transform: {
-        '\\.[jt]sx?$': 'babel-jest',
+        '\\.(mjs|[jt]sx?)$': 'babel-jest',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'
       },
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`]
