@@ -40,7 +40,7 @@ describe('following a moving station', () => {
     await reportPosition(vehicle, 18, 'past the oasis')
 
     await expect(app.getByText('past the oasis')).toBeVisible()
-    await expect(app.getByRole('button', { name: /^Keep .* centered$/ })).toBeVisible()
+    await expect(app.getByRole('button', { name: /^Keep .* centred$/ })).toBeVisible()
     expect((await app.map.getCamera()).lon).toBeCloseTo(10.27, 3)
   })
 
@@ -48,7 +48,7 @@ describe('following a moving station', () => {
     const vehicle = { stationId: 'Q4MOV-3', latMinutes: 50 }
     const app = await followVehicle(vehicle)
     await app.map.moveCamera({ lat: -25, lon: 130 })
-    await expect(app.getByRole('button', { name: /^Keep .* centered$/ })).toBeVisible()
+    await expect(app.getByRole('button', { name: /^Keep .* centred$/ })).toBeVisible()
     await app.getByLabel('Map of stations').tap({ position: { x: 100, y: 200 } })
     await app.getByRole('tab', { name: 'Lists' }).tap()
     await app.getByRole('tab', { name: /^Followed/i }).tap()
