@@ -72,7 +72,7 @@ describe.each([
     expect(getReceivedLines(store)).toEqual([NEXT_LINE])
   })
 
-  it('rejects a write that is unanswered when the device disconnects', async () => {
+  it('rejects a write that is pending when the device disconnects', async () => {
     const { store, peripheral } = await setUpConnectedStore({ mtu })
     peripheral.beforeWrite.mockImplementationOnce(createPendingPromise)
     const transmission = store.dispatch(transmitLine(LINE))
@@ -85,7 +85,7 @@ describe.each([
 })
 
 describe('BLE adapter writes', () => {
-  it('aborts the partial frame that a disconnect in mid-write leaves in the TNC', async () => {
+  it('aborts the partial frame in the TNC after a disconnect during a write', async () => {
     const { store, peripheral } = await setUpConnectedStore({ mtu: 23 })
     peripheral.beforeWrite.mockResolvedValueOnce().mockImplementationOnce(peripheral.disconnect)
     await Promise.allSettled([store.dispatch(transmitLine(LINE))])
@@ -160,7 +160,7 @@ describe('BLE adapter connections', () => {
     expect(peripheral.manager.connectToDevice).toHaveBeenCalledWith('02:00:00:00:00:01', expectedOptions)
   })
 
-  it('connects once the adapter leaves the state Unknown', async () => {
+  it('connects once the adapter state changes from Unknown to PoweredOn', async () => {
     const { peripheral, getLink } = await setUpConnectedStore({ state: State.Unknown })
 
     peripheral.setAdapterState(State.PoweredOn)

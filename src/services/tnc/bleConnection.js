@@ -16,7 +16,7 @@ const MAX_ATTRIBUTE_BYTES = 512
 const getConnectionOptions = () => (Platform.OS === 'android' ? { timeout: ANDROID_CONNECT_TIMEOUT_MS } : {})
 
 async function negotiateChunkSize(device) {
-  // iOS answers with the MTU that it negotiated itself. A device that refuses the request keeps its current MTU.
+  // iOS returns the MTU that it negotiated itself. A device that refuses the request keeps its current MTU.
   const { mtu } = await device.requestMTU(MAX_MTU_BYTES).catch(() => device)
   return Math.min(mtu - ATT_HEADER_BYTES, MAX_ATTRIBUTE_BYTES)
 }

@@ -22,7 +22,7 @@ function addListener(listeners, listener) {
 
 /**
  * Makes the mocked BleManager constructor return a manager with one peripheral in range, and returns the object that
- * drives and inspects it. `mtu` is the peripheral's answer to an MTU request.
+ * drives and inspects it. `mtu` is the peripheral's response to an MTU request.
  */
 export function installFakeBleManager({ mtu = DEFAULT_MTU, service = BLE_KISS_SERVICE, state = State.PoweredOn } = {}) {
   const stateListeners = new Set()
@@ -51,7 +51,8 @@ export function installFakeBleManager({ mtu = DEFAULT_MTU, service = BLE_KISS_SE
     rssi: null,
     mtu: DEFAULT_MTU,
     serviceUUIDs: null,
-    discoverAllServicesAndCharacteristics: async () => ({ ...device, serviceUUIDs: [service.uuid] }),
+    discoverAllServicesAndCharacteristics: async () => device,
+    services: async () => [{ uuid: service.uuid }],
     characteristicsForService: async () => service.characteristics.map(createCharacteristic),
     requestMTU: jest.fn(async () => ({ ...device, mtu }))
   }
