@@ -59,6 +59,15 @@ describe.each([
   })
 })
 
+describe('iOS', () => {
+  it('reports Bluetooth as granted when the prompt is accepted with Bluetooth off', async () => {
+    const permissions = createAdapter({ platform: 'ios', promptResult: 'unavailable' })
+    checkMultiple.mockResolvedValue({ 'ios.permission.BLUETOOTH': 'granted' })
+
+    expect(await permissions.request('bluetooth')).toBe('granted')
+  })
+})
+
 describe('Android', () => {
   it.each([
     ['bluetooth', 30, [[FINE_LOCATION]]],

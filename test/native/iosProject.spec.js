@@ -27,6 +27,13 @@ describe('Info.plist', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES)
   })
 
+  it.each(['Bluetooth', 'LocationAlways', 'LocationWhenInUse'])('has the keys that the %s handler requires', name => {
+    const handlerPath = `node_modules/react-native-permissions/ios/${name}/RNPermissionHandler${name}.mm`
+    const requiredKeys = readFileSync(handlerPath, 'utf8').match(/NS\w+UsageDescription/g)
+
+    expect(Object.keys(infoPlist)).toEqual(expect.arrayContaining(requiredKeys))
+  })
+
   it.each(LANGUAGES)('has every permission text in %s', language => {
     const entries = readText(`${language}.lproj/InfoPlist.strings`).matchAll(/^"(\w+)" = "[^"]+";$/gm)
     const translatedKeys = Array.from(entries, ([, key]) => key)

@@ -46,7 +46,7 @@ function getNativePermissions(name) {
   return permissionsByName[name]
 }
 
-// One dialog answers each group. Its results differ only for approximate location, which counts as granted.
+// Each group has one dialog. Its results differ only for approximate location, which counts as granted.
 function getGroupStatus(resultsByPermission) {
   const results = Object.values(resultsByPermission)
   return STATUS_BY_RESULT[Object.keys(STATUS_BY_RESULT).find(result => results.includes(result))]
@@ -71,7 +71,9 @@ async function requestStatus(name) {
     const foregroundStatus = await requestStatus('location')
     if (foregroundStatus !== 'granted') return foregroundStatus
   }
-  return getGroupStatus(await requestMultiple(getNativePermissions(name)))
+  const status = getGroupStatus(await requestMultiple(getNativePermissions(name)))
+  // While Bluetooth is off, an iOS request for it resolves as unavailable even if the user has granted it.
+  return status === 'unavailable' ? checkStatus(name) : status
 }
 
 /** Android reveals a permanent denial only to `request`: `check` reports it as 'requestable'. */
