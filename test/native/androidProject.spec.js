@@ -33,7 +33,6 @@ it('requests only the listed permissions after merging the manifests of its npm 
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_NETWORK_STATE',
-    'android.permission.ACCESS_NOTIFICATION_POLICY',
     'android.permission.ACCESS_WIFI_STATE',
     'android.permission.BLUETOOTH',
     'android.permission.BLUETOOTH_ADMIN',

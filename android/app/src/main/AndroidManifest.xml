@@ -20,7 +20,7 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
-    <!-- Binds a TCP TNC to Wi-Fi, and qualifies for the connectedDevice service type without Bluetooth. -->
+    <!-- Qualifies for the connectedDevice service type, so that a TCP TNC needs no Bluetooth permission. -->
     <uses-permission android:name="android.permission.CHANGE_NETWORK_STATE" />
 
     <!-- Unused features of react-native-auto-play: voice input and vehicle telemetry. -->
@@ -33,7 +33,8 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- Unused feature of react-native-notify-kit: scheduled notifications. -->
+    <!-- Unused features of react-native-notify-kit: scheduled notifications and overriding Do Not Disturb. -->
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
