@@ -1,5 +1,6 @@
 import Mapbox from '@rnmapbox/maps'
 
+import { ShapeSource } from './ShapeSource'
 import { createDeviceError } from '../device/createDeviceError'
 
 async function initializeMapbox(accessToken) {
@@ -11,7 +12,7 @@ async function initializeMapbox(accessToken) {
 }
 
 export function createMapService({ accessToken }) {
-  const { MapView, Camera, Images, ShapeSource, VectorSource, SymbolLayer, CircleLayer, LineLayer, FillLayer } = Mapbox
+  const { MapView, Camera, Images, VectorSource, SymbolLayer, CircleLayer, LineLayer, FillLayer } = Mapbox
   let initialization = null
 
   return {

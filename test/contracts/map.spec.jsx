@@ -1,6 +1,8 @@
 import '@rnmapbox/maps/setup-jest'
 
 import Mapbox from '@rnmapbox/maps'
+import { render, screen } from '@testing-library/react-native'
+import { PixelRatio, Platform } from 'react-native'
 
 import { createMapService } from '../../src/services/map'
 import { createTestMap } from '../support/createTestMap'
@@ -47,6 +49,19 @@ describe('Mapbox', () => {
     await createAdapter().initialize()
 
     expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false)
+  })
+
+  it.each([
+    ['ios', 44],
+    ['android', 132]
+  ])('receives a 44-point hitbox on %s as %i at a pixel ratio of 3', (platform, expectedSize) => {
+    jest.replaceProperty(Platform, 'OS', platform)
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3)
+    const { ShapeSource } = createAdapter().components
+
+    render(<ShapeSource id="stations" />)
+
+    expect(screen.root.props.hitbox).toEqual({ width: expectedSize, height: expectedSize })
   })
 
   it.each([undefined, ''])('is not called with the token %p', async accessToken => {
