@@ -13,7 +13,7 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: SECOND_MS,
   fastestInterval: SECOND_MS,
-  // Satellites are sufficient: neither ask for nor depend on Google's network location.
+  // Satellites are sufficient: neither request nor depend on Google's network location.
   showLocationDialog: false,
   forceRequestLocation: true,
   showsBackgroundLocationIndicator: true

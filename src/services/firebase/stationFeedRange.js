@@ -5,7 +5,7 @@ import { convertFirebaseError } from './firebaseErrors'
 
 // The security rules allow no more documents per query.
 const MAX_STATIONS_PER_RANGE = 2000
-// A split leaves the lower part room for 500 more stations.
+// After a split, the lower part has capacity for 500 more stations.
 const SPLIT_INDEX = 1500
 // Sorts after every geohash character.
 const GEOHASH_END_CHARACTER = '~'
@@ -61,7 +61,7 @@ export function subscribeToStationRange(firestore, { geohashPrefix, sinceAt }, {
     const removedIds = []
     for (const { type, doc: document } of snapshot.docChanges()) {
       if (type !== 'removed') stations.push(deserializeStation(document.data()))
-      // A station also leaves a part when the limit excludes it, or when it moves to another part.
+      // A station is also removed from a part when the limit excludes it, or when it moves to another part.
       else if (!isFull && !isInAnyPart(document)) removedIds.push(document.get('id'))
     }
     onChange({ stations, removedIds, isFromCache: [...parts].some(({ isFromCache }) => isFromCache) })
