@@ -125,25 +125,23 @@ it.each([
   ['acked', 'ack'],
   ['rejected', 'reject']
 ])('marks as %s only what reached a peer whose behavior is %s', (status, behavior) => {
-  const answeredPackets = log.reachedPeer.filter(({ message }) => BEHAVIOR_BY_PEER[message.addressee] === behavior)
+  const deliveredPackets = log.reachedPeer.filter(({ message }) => BEHAVIOR_BY_PEER[message.addressee] === behavior)
 
-  expect(findMissingTexts(getTexts(getMessagesWithStatus(status)), getPacketTexts(answeredPackets))).toEqual([])
+  expect(findMissingTexts(getTexts(getMessagesWithStatus(status)), getPacketTexts(deliveredPackets))).toEqual([])
 })
 
-it('marks as failed nothing whose answer reached the server', () => {
-  const answerKeys = log.stored.flatMap(({ senderId, message }) =>
+it('marks as failed nothing whose ack or rej reached the server', () => {
+  const ackKeys = log.stored.flatMap(({ senderId, message }) =>
     [message.ackNo, message.rejNo].map(msgNo => `${senderId}{${msgNo}`)
   )
 
-  expect(getMessagesWithStatus('failed').filter(({ peer, msgNo }) => answerKeys.includes(`${peer}{${msgNo}`))).toEqual(
-    []
-  )
+  expect(getMessagesWithStatus('failed').filter(({ peer, msgNo }) => ackKeys.includes(`${peer}{${msgNo}`))).toEqual([])
 })
 
 it('reports a missing ack only after at least 4 transmissions', () => {
   const transmittedTexts = getPacketTexts(log.transmitted)
   const countTransmissions = message => transmittedTexts.filter(text => text === message.text).length
-  const unansweredMessages = messages.filter(message => message.failureReason === 'noAck')
+  const unackedMessages = messages.filter(message => message.failureReason === 'noAck')
 
-  expect(unansweredMessages.filter(message => countTransmissions(message) < 4)).toEqual([])
+  expect(unackedMessages.filter(message => countTransmissions(message) < 4)).toEqual([])
 })

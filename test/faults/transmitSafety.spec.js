@@ -33,7 +33,7 @@ describe.each(SEEDS)('random changes and restarts with seed %i', seed => {
     ).toEqual([])
   })
 
-  it('transmit nothing without the licence confirmation', () => {
+  it('transmit nothing without the license confirmation', () => {
     expect(transmissions.filter(({ profile }) => !profile.licenseConfirmed)).toEqual([])
   })
 

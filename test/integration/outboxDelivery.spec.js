@@ -157,7 +157,7 @@ describe('applyAcks', () => {
     expect((await fetchOutboxDocument(message)).status).toBe('acked')
   })
 
-  it('answers only the latest message with a reused number', async () => {
+  it('acks only the latest message with a reused number', async () => {
     const operator = await signInOperator('Q4DL')
     const earlierMessage = await transmitMessage(operator)
     const laterMessage = await transmitMessage(operator)

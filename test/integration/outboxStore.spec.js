@@ -15,7 +15,7 @@ async function startApp(callsign) {
   return { ...(await createTestStore({ profile, services: adapters })), adapters }
 }
 
-function waitForAnswer(store, id) {
+function waitForAckOrRej(store, id) {
   return waitUntil(() => ['acked', 'rejected'].find(status => getStatusReport(store, id).status === status))
 }
 
@@ -25,13 +25,13 @@ describe('a message from the store', () => {
   it.each([
     ['ack', 'acked', 'Q4SA'],
     ['reject', 'rejected', 'Q4SB']
-  ])('to a peer with the behaviour %s becomes %s', async (behavior, expected, callsign) => {
+  ])('to a peer with the behavior %s becomes %s', async (behavior, expected, callsign) => {
     await simulatorClient.setPeer({ stationId: 'Q2DEF', behavior })
     const { store } = await startApp(callsign)
 
     queueMessage(store)
 
-    expect(await waitForAnswer(store, 'm1')).toBe(expected)
+    expect(await waitForAckOrRej(store, 'm1')).toBe(expected)
   })
 })
 
@@ -53,7 +53,7 @@ describe('a restart with queued messages', () => {
     await firstSubmission
 
     const { store } = await restartTestStore(app, { services: app.adapters })
-    await Promise.all(MESSAGE_NUMBERS.map(msgNo => waitForAnswer(store, `m${msgNo}`)))
+    await Promise.all(MESSAGE_NUMBERS.map(msgNo => waitForAckOrRej(store, `m${msgNo}`)))
     transmissions = await simulatorClient.getTransmissions('Q4SC-7')
   })
 

@@ -46,7 +46,7 @@ async function checkReceipt({ callsign, purchaseReceipt }, purchaseVerifiers) {
 /**
  * Exchanges `{ callsign, passcode, purchaseReceipt }` for a custom token.
  *
- * Anyone can compute a passcode, so the claims go into this token only and never into the account of the callsign.
+ * Anyone can compute a passcode, so the claims are set on this token only and never on the account of the callsign.
  */
 export async function createAuthToken(data, purchaseVerifiers) {
   const credentials = parseCredentials(data)

@@ -5,7 +5,7 @@ import { createRefusalError, createStoreUnavailableError } from './billingErrors
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS
 
-// Play answers 410 for a token that expired long ago. 401 and 403 concern the server's credentials, not the token.
+// Play returns 410 for a token that expired long ago. 401 and 403 concern the server's credentials, not the token.
 const INVALID_TOKEN_STATUSES = [400, 404, 410]
 
 // A canceled subscription does not renew, but stays paid for until its expiry time.

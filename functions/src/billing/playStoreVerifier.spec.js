@@ -85,7 +85,7 @@ describe('Play Store verifier', () => {
     await expect(verifyToken('token-1')).rejects.toMatchObject({ code: 'permission-denied', details: { reason } })
   })
 
-  it.each([400, 404, 410])('refuses a token that Play answers with status %d', async status => {
+  it.each([400, 404, 410])('refuses a token for which Play returns status %d', async status => {
     const { verifyToken } = await startPlayApi({ status, body: {} })
 
     await expect(verifyToken('token-1')).rejects.toThrow('unknownPurchase')

@@ -7,7 +7,7 @@ import { createRefusalError } from './billingErrors.js'
 // A signed App Store transaction, the longer kind of token, has about 6,000 characters.
 const MAX_TOKEN_LENGTH = 16_384
 
-const purchaseReceiptSchema = v.object({
+const PURCHASE_RECEIPT_SCHEMA = v.object({
   store: v.picklist(['appStore', 'playStore']),
   token: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_TOKEN_LENGTH))
 })
@@ -20,7 +20,7 @@ function buildSubscriberId(store, subscriptionId) {
 
 /** Resolves to the subscription that `purchaseReceipt` proves, if it is a premium plan and has not expired. */
 export async function verifyPurchase(purchaseReceipt, purchaseVerifiers) {
-  if (!v.is(purchaseReceiptSchema, purchaseReceipt)) throw createRefusalError('malformed')
+  if (!v.is(PURCHASE_RECEIPT_SCHEMA, purchaseReceipt)) throw createRefusalError('malformed')
 
   const { store, token } = purchaseReceipt
   const { subscriptionId, productId, expiresAt, isTestPurchase } = await purchaseVerifiers[store](token)

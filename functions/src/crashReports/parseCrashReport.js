@@ -4,7 +4,7 @@ import * as v from 'valibot'
 const MAX_CRASH_REPORT_BYTES = 32 * 1024
 const MAX_FIRESTORE_TIMESTAMP_MS = Date.UTC(9999, 11, 31)
 
-const crashReportSchema = v.strictObject({
+const CRASH_REPORT_SCHEMA = v.strictObject({
   id: v.pipe(v.string(), v.regex(/^[\w-]{21}$/)),
   origin: v.picklist(['render', 'uncaughtError', 'unhandledRejection']),
   isFatal: v.boolean(),
@@ -29,7 +29,7 @@ export function parseCrashReport(data) {
     )
   }
 
-  const { success, output, issues } = v.safeParse(crashReportSchema, data)
+  const { success, output, issues } = v.safeParse(CRASH_REPORT_SCHEMA, data)
   if (!success) {
     throw new HttpsError('invalid-argument', `crash report is invalid at ${v.getDotPath(issues[0]) ?? 'its root'}`)
   }

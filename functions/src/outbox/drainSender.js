@@ -7,7 +7,7 @@ import { scheduleDrain } from './retryTasks.js'
 import { runWithSenderLock } from './senderLock.js'
 import { transmitItems } from './transmitItems.js'
 
-// An item that is due for less than this probably has a trigger or a task on its way.
+// An item that is due for less than this probably has a pending trigger or task.
 const OVERDUE_THRESHOLD_MS = 15 * SECOND_MS
 
 function isSupersededBeacon(item, items) {
@@ -15,7 +15,7 @@ function isSupersededBeacon(item, items) {
 }
 
 /** Fails the items that timed out or were superseded, and returns the others. */
-async function failEndedItems(items, now) {
+async function failTimedOutItems(items, now) {
   const getFailureReason = item => (isSupersededBeacon(item, items) ? 'expired' : getTimeoutReason(item, now))
 
   await updateItems(items.filter(getFailureReason), item =>
@@ -27,18 +27,18 @@ async function failEndedItems(items, now) {
 async function processPendingItems(sender, settings) {
   const admittedItems = await admitItems(sender.callsign, await fetchPendingItems(sender))
   const now = Date.now()
-  const items = await failEndedItems(admittedItems, now)
+  const items = await failTimedOutItems(admittedItems, now)
   if (!items.some(item => item.dueAt <= now)) return
 
-  // Queued items that are backing off go too, so that a newer item never overtakes them.
+  // Queued items in backoff are included, so that a newer item is never transmitted before them.
   const dueItems = items.filter(item => item.dueAt <= now || item.status === 'queued')
   await transmitItems(sender, dueItems, settings)
 }
 
 /**
- * Takes every due step for `sender` (`{ callsign, ssid }`), then schedules the next one. It is idempotent.
+ * Runs every due step for `sender` (`{ callsign, ssid }`), then schedules the next one. It is idempotent.
  *
- * An invocation that finds the lock taken can return: the holder reads the pending items again after releasing it.
+ * An invocation that fails to acquire the lock can return: the holder reads the pending items again after releasing it.
  */
 export async function drainSender(sender, settings) {
   for (;;) {

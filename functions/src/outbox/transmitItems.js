@@ -19,7 +19,7 @@ const APRS_IS_PATH = ['TCPIP*']
 // The backoff delays between 8 attempts add up to 182 s.
 const MAX_CONNECT_ATTEMPT_COUNT = 8
 
-/** Stores the key that matches an ack before the packet leaves, because the ack can precede the status update. */
+/** Stores the key that matches an ack before the transmission, because the ack can precede the status update. */
 function getClaimChanges(item) {
   if (!isDeliveryPending(item) || getTimeoutReason(item, Date.now()) !== null) return null
 
@@ -43,7 +43,7 @@ function getErrorChanges(item, error) {
   return { connectFailureCount, dueAt: Date.now() + getBackoffDelayMs(item.connectFailureCount) }
 }
 
-/** Returns the items that APRS-IS received. Those deleted, acked or expired during the login are left out. */
+/** Returns the items that APRS-IS received. Those deleted, acked or expired during the login are excluded. */
 async function sendItems(sender, items, server) {
   const login = { stationId: formatStationId(sender), passcode: computePasscode(sender.callsign) }
   const session = await openAprsIsSession(server, login)

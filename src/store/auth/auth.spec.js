@@ -7,11 +7,10 @@ import {
   OPERATOR_PROFILE,
   restartTestStore
 } from '../../../test/support/createTestStore'
+import { runDueWork } from '../../../test/support/outbox/outboxStore'
 import { selectIsPremium, selectPurchaseReceipt, setPurchaseReceipt } from '../premium'
 import { updateProfile } from '../profile'
 import { selectPremiumClaimExpiresAt, selectUserId } from './authSlice'
-
-const runDueWork = () => jest.advanceTimersByTimeAsync(100)
 
 async function startStore({ profile, purchaseReceipt }) {
   const app = await createTestStore({ profile })

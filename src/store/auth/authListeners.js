@@ -9,11 +9,11 @@ function subscribeToUserId({ dispatch, extra: { auth } }) {
 }
 
 function selectSessionUpdateAt(state) {
-  const { session, isUpdating, isUserPinned, retryAt } = state.auth
+  const { session, isUpdating, isUserChangeBlocked, retryAt } = state.auth
   if (session === null || isUpdating || !selectIsNetworkConnected(state)) return null
 
   const { callsign, purchaseReceipt } = selectCredentials(state)
-  if (callsign !== session.callsign) return isUserPinned ? null : retryAt
+  if (callsign !== session.callsign) return isUserChangeBlocked ? null : retryAt
   if ((purchaseReceipt?.token ?? null) !== session.receiptToken) return retryAt
   return session.refreshAt === null ? null : Math.max(session.refreshAt, retryAt)
 }

@@ -3,12 +3,12 @@ import { getBackoffDelayMs } from '@widepath/domain'
 
 import { setIsNetworkConnected } from '../connection'
 
-// `callsign` and `receiptToken` are the credentials for which the server last gave a definite answer.
+// `callsign` and `receiptToken` are the credentials that the server last accepted or refused.
 const EMPTY_SESSION = { userId: null, callsign: null, receiptToken: null, premiumExpiresAt: null, refreshAt: null }
 
 export const authSlice = createSlice({
   name: 'auth',
-  initialState: { session: null, isUpdating: false, isUserPinned: false, failureCount: 0, retryAt: 0 },
+  initialState: { session: null, isUpdating: false, isUserChangeBlocked: false, failureCount: 0, retryAt: 0 },
   reducers: {
     /** The user id of an operator is the callsign. That of a subscriber matches none, which causes a new sign-in. */
     receiveUserId(state, { payload: userId }) {
@@ -29,8 +29,8 @@ export const authSlice = createSlice({
       state.failureCount += 1
     },
     /** Postpones a change of user while the current one has outbox documents that only that user can delete. */
-    setIsUserPinned(state, { payload: isUserPinned }) {
-      state.isUserPinned = isUserPinned
+    setIsUserChangeBlocked(state, { payload: isUserChangeBlocked }) {
+      state.isUserChangeBlocked = isUserChangeBlocked
     }
   },
   extraReducers: builder => {
@@ -46,7 +46,7 @@ export const {
   startSessionUpdate,
   completeSessionUpdate,
   failSessionUpdate,
-  setIsUserPinned
+  setIsUserChangeBlocked
 } = authSlice.actions
 
 export const selectUserId = state => state.auth.session?.userId ?? null

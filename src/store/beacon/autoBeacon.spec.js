@@ -123,7 +123,7 @@ describe('smart mode', () => {
 })
 
 describe('interval mode', () => {
-  it('beacons at once and then at each interval', async () => {
+  it('beacons immediately and then at each interval', async () => {
     const app = await startBeaconStore({ profile: INTERVAL_PROFILE })
 
     await jest.advanceTimersByTimeAsync(1_300_000)

@@ -9,7 +9,7 @@ import { sendAutoBeacon } from './actions/beaconActions'
 import {
   applyOutboxReport,
   cancelLastBeacon,
-  correctForClockChange,
+  correctClockRollback,
   failOrphanedBeacon
 } from './actions/deliveryActions'
 import { acceptPreferredFix, cancelFixRequest, expireFixRequest } from './actions/fixActions'
@@ -44,7 +44,7 @@ export function registerBeaconListeners(startListening) {
   startListening({ actionCreator: receiveFix, effect: (_action, { dispatch }) => dispatch(acceptPreferredFix()) })
   startListening({
     actionCreator: checkDeadlines,
-    effect: (_action, { dispatch }) => dispatch(correctForClockChange())
+    effect: (_action, { dispatch }) => dispatch(correctClockRollback())
   })
   startListening({
     actionCreator: reportOutboxStatus,

@@ -9,17 +9,17 @@ import { selectIsWaitingForFix, selectMotion, setMotion } from './beaconSlice'
 const selectIsSmartBeaconRunning = state => selectBeaconMode(state) === 'smart' && selectIsAutoBeaconRunning(state)
 const selectNeedsBackgroundService = state => selectIsAutoBeaconAllowed(state) && selectHasBackgroundLocation(state)
 
-function holdLocation(dispatch, consumerId) {
+function subscribeToLocation(dispatch, consumerId) {
   dispatch(acquireLocation(consumerId))
   return () => dispatch(releaseLocation(consumerId))
 }
 
 function startMotionTracking({ dispatch }) {
   dispatch(setMotion(INITIAL_MOTION))
-  return holdLocation(dispatch, 'beaconMotion')
+  return subscribeToLocation(dispatch, 'beaconMotion')
 }
 
-function holdBackgroundExecution({ dispatch, extra: { device } }) {
+function acquireBackgroundExecution({ dispatch, extra: { device } }) {
   dispatch(acquireBackgroundService('beacon'))
   // iOS suspends an app that has no location watch. Android's foreground service runs timers without one.
   if (device.platform === 'ios') dispatch(acquireLocation('beaconBackground'))
@@ -38,10 +38,13 @@ function trackMotion({ payload: fix }, { dispatch, getState, extra: { timing } }
 
 export function registerDeviceListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectIsSmartBeaconRunning, subscribe: startMotionTracking })
-  subscribeWhile(startListening, { selectIsActive: selectNeedsBackgroundService, subscribe: holdBackgroundExecution })
+  subscribeWhile(startListening, {
+    selectIsActive: selectNeedsBackgroundService,
+    subscribe: acquireBackgroundExecution
+  })
   subscribeWhile(startListening, {
     selectIsActive: selectIsWaitingForFix,
-    subscribe: ({ dispatch }) => holdLocation(dispatch, 'beaconFix')
+    subscribe: ({ dispatch }) => subscribeToLocation(dispatch, 'beaconFix')
   })
 
   startListening({ actionCreator: receiveFix, effect: trackMotion })

@@ -7,7 +7,7 @@ import { selectTargetId } from './carSlice'
 
 const LOCATION_CONSUMER_ID = 'car'
 
-function subscribeToSurroundings({ dispatch }) {
+function subscribeToNearbyStations({ dispatch }) {
   dispatch(acquireLocation(LOCATION_CONSUMER_ID))
   dispatch(acquireNearby())
   return () => {
@@ -31,6 +31,6 @@ function subscribeToTarget(stationId, { dispatch }) {
 }
 
 export function registerConnectionListeners(startListening) {
-  subscribeWhile(startListening, { selectIsActive: selectIsCarConnected, subscribe: subscribeToSurroundings })
+  subscribeWhile(startListening, { selectIsActive: selectIsCarConnected, subscribe: subscribeToNearbyStations })
   syncSubscriptions(startListening, { selectKeys: selectLiveTargetIds, subscribe: subscribeToTarget })
 }

@@ -33,8 +33,8 @@ const endGuidance = (kind, target) => dispatch => {
 }
 
 const announceArrival = target => (dispatch, getState) => {
-  const isUnderWay = isStationMoving(target) && Date.now() < selectTargetStaleAt(getState())
-  if (!isUnderWay) {
+  const isMoving = isStationMoving(target) && Date.now() < selectTargetStaleAt(getState())
+  if (!isMoving) {
     // Without a route the camera would zoom out, while the driver still looks for the station.
     dispatch(overrideCarCamera({ zoom: selectCarCamera(getState()).zoom }))
     dispatch(endGuidance('arrived', target))
@@ -64,7 +64,7 @@ function selectStaleWarningAt(state) {
   return selectTarget(state) && !selectIsTargetStale(state) ? selectTargetStaleAt(state) : null
 }
 
-function warnOfStalePosition({ dispatch, getState }) {
+function reportStalePosition({ dispatch, getState }) {
   const { id, positionAt } = selectTarget(getState())
   dispatch(updateGuidance({ stalePositionAt: positionAt }))
   dispatch(showCarAlert({ kind: 'stale', stationId: id }))
@@ -72,5 +72,5 @@ function warnOfStalePosition({ dispatch, getState }) {
 
 export function registerGuidanceListeners(startListening) {
   watchSelector(startListening, selectProgressInputs, updateProgress)
-  scheduleDeadline(startListening, { selectDeadlineAt: selectStaleWarningAt, onDeadline: warnOfStalePosition })
+  scheduleDeadline(startListening, { selectDeadlineAt: selectStaleWarningAt, onDeadline: reportStalePosition })
 }

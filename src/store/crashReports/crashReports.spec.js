@@ -6,12 +6,11 @@ import { reportError } from '../runtime'
 
 jest.mock('firebase-functions/https', () => ({ HttpsError: Error }))
 
-const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs)
 const getSentMessages = ({ crashReporter }) => crashReporter.getReports().map(report => report.message)
 
 async function emitRejections({ errors }, messages) {
   messages.forEach(message => errors.emitUnhandledRejection(new Error(message)))
-  await advanceTime(100)
+  await jest.advanceTimersByTimeAsync(100)
 }
 
 describe('crash reports', () => {
@@ -19,7 +18,7 @@ describe('crash reports', () => {
     const { services } = await createTestStore()
 
     await services.errors.emitFatalError(new TypeError('undefined is not a function'))
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(services.crashReporter.getReports()).toEqual([
       {
@@ -44,7 +43,7 @@ describe('crash reports', () => {
     const longText = '語'.repeat(50_000)
 
     await services.errors.emitFatalError({ message: longText, stack: `\n  at ${longText.slice(0, 500)}`.repeat(500) })
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     const [report] = services.crashReporter.getReports()
     expect(parseCrashReport(report)).toEqual(report)
@@ -62,7 +61,7 @@ describe('crash reports', () => {
     const { store, services } = await createTestStore()
 
     store.dispatch(reportError(new Error('listener failure')))
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(getSentMessages(services)).toEqual(['listener failure'])
   })
@@ -72,7 +71,7 @@ describe('crash reports', () => {
     await crashedApp.services.errors.emitFatalError(new Error('fatal failure'))
 
     const { services } = await restartTestStore(crashedApp)
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(getSentMessages(services)).toEqual(['fatal failure'])
   })
@@ -100,7 +99,7 @@ describe('crash reports', () => {
     expect(getSentMessages(services)).toEqual([])
 
     services.network.setValue(true)
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(getSentMessages(services)).toEqual(['offline failure'])
   })
@@ -114,9 +113,9 @@ describe('crash reports', () => {
     await emitRejections(services, ['first'])
     services.crashReporter.setFailure(null)
 
-    await advanceTime(delayMs - 200)
+    await jest.advanceTimersByTimeAsync(delayMs - 200)
     expect(getSentMessages(services)).toEqual([])
-    await advanceTime(200)
+    await jest.advanceTimersByTimeAsync(200)
     expect(getSentMessages(services)).toEqual(['first'])
   })
 

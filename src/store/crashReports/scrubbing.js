@@ -1,5 +1,5 @@
 const REDACTION = '[…]'
-const MAX_MESSAGE_LENGTH = 500
+const MAX_ERROR_MESSAGE_LENGTH = 500
 const MAX_FRAME_COUNT = 40
 const MAX_FRAME_LENGTH = 120
 const MIN_PRIVATE_TEXT_LENGTH = 3
@@ -26,7 +26,7 @@ export function scrubMessage(message, privateTexts) {
 
   let scrubbedMessage = message
   for (const text of longestFirst) scrubbedMessage = scrubbedMessage.replaceAll(text, REDACTION)
-  scrubbedMessage = scrubbedMessage.slice(0, MAX_MESSAGE_LENGTH).replace(/\s+/g, ' ')
+  scrubbedMessage = scrubbedMessage.slice(0, MAX_ERROR_MESSAGE_LENGTH).replace(/\s+/g, ' ')
   for (const pattern of DATA_PATTERNS) scrubbedMessage = scrubbedMessage.replace(pattern, REDACTION)
   return scrubbedMessage
 }

@@ -17,7 +17,7 @@ const SUMMARY_ALERT_ID = 'messages'
 
 const getConversationAlertId = peer => `messages:${peer}`
 
-/** Messages that arrive together share one alert, so that catching up does not flood the user. */
+/** Messages that arrive together share one alert, so that a backlog causes one alert instead of many. */
 function buildAlert(messages) {
   const count = messages.length
   const peers = [...new Set(messages.map(message => message.peer))]

@@ -83,7 +83,7 @@ describe('duplicates', () => {
     expect(selectConversations(store.getState())).toEqual([])
   })
 
-  it('shows a pushed message at once, and not again when the inbox has it', async () => {
+  it('shows a pushed message immediately, and not again when the inbox has it', async () => {
     const { store, services } = await startOperatorStore()
     services.inbox.failSubscriptions('unavailable')
 

@@ -89,7 +89,7 @@ describe('status', () => {
     expect(getStatuses(store)).toEqual([expectedStatus])
   })
 
-  it('turns from failed into acked when the ack arrives after the item has left the outbox', async () => {
+  it('turns from failed into acked when the ack arrives after the outbox item was removed', async () => {
     const { store, services } = await startOperatorStore()
     await sendText(store)
     updateLastDelivery(services, NO_ACK)

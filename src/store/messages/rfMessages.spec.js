@@ -14,14 +14,12 @@ import {
   startRadioStore
 } from '../../../test/support/messages/messagesStore'
 
-const advanceClock = durationMs => jest.advanceTimersByTimeAsync(durationMs)
-
 describe('receiving by RF', () => {
   it('attributes a third-party message to its author and acks the author', async () => {
     const { store, services } = await startRadioStore()
 
     services.tnc.receiveLine('Q3GW-10>APRS,WIDE1-1:}WXBOT>APRS,TCPIP,Q3GW-10*::Q1ABC-7  :Dry, high 18{K7')
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
 
     expect(getMessages(store, 'WXBOT')).toMatchObject([{ text: 'Dry, high 18', via: 'rf' }])
     expect(getRfPayloads(services)).toEqual([':WXBOT    :ackK7'])
@@ -32,9 +30,9 @@ describe('receiving by RF', () => {
 
     services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-7  :hello{9')
 
-    await advanceClock(1900)
+    await jest.advanceTimersByTimeAsync(1900)
     expect(getRfPayloads(services)).toEqual([])
-    await advanceClock(200)
+    await jest.advanceTimersByTimeAsync(200)
     expect(getRfPayloads(services)).toEqual([':Q2DEF    :ack9'])
   })
 
@@ -42,14 +40,14 @@ describe('receiving by RF', () => {
     const { store, services } = await startRadioStore()
     await services.permissions.request('notifications')
     services.appState.setValue(false)
-    await advanceClock(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     services.tnc.receiveLine('Q2DEF>APRS,WIDE1-1::Q1ABC-7  :hello{9')
-    await advanceClock(2000)
+    await jest.advanceTimersByTimeAsync(2000)
     services.tnc.receiveLine('Q2DEF>APRS,Q3DIG,WIDE1*::Q1ABC-7  :hello{9')
-    await advanceClock(61_000)
+    await jest.advanceTimersByTimeAsync(61_000)
     services.tnc.receiveLine('Q2DEF>APRS,WIDE1-1::Q1ABC-7  :hello{9')
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
 
     expect(getTexts(store)).toEqual(['hello'])
     expect(services.notifications.shownNotifications).toHaveLength(1)
@@ -60,7 +58,7 @@ describe('receiving by RF', () => {
     const { store, services } = await startRadioStore({ ssid: 0 })
 
     services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-0  :hi{3')
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
 
     expect(getTexts(store)).toEqual(['hi'])
     expect(services.tnc.transmittedLines).toEqual(['Q1ABC>APZWDP,WIDE1-1,WIDE2-1::Q2DEF    :ack3'])
@@ -71,7 +69,7 @@ describe('receiving by RF', () => {
     await sendText(store, 'test', 'Q1ABC-2')
 
     services.tnc.receiveLine('Q1ABC-7>APZWDP,Q3DIG,WIDE1*,WIDE2-1::Q1ABC-2  :test{1')
-    await advanceClock(10_000)
+    await jest.advanceTimersByTimeAsync(10_000)
 
     expect(selectConversations(store.getState())).toMatchObject([
       { peer: 'Q1ABC-2', lastMessage: { direction: 'out', repeatedBy: ['Q3DIG'] } }
@@ -88,7 +86,7 @@ describe('receiving by RF', () => {
     const { store, services } = await startRadioStore()
 
     services.tnc.receiveLine(line)
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
 
     expect(selectConversations(store.getState())).toEqual([])
     expect(getRfPayloads(services)).toEqual([])
@@ -99,7 +97,7 @@ describe('reply-acks', () => {
   async function startWithEightMessages() {
     const app = await startRadioStore()
     for (let msgNo = 1; msgNo <= 8; msgNo++) await sendText(app.store, `message ${msgNo}`)
-    await advanceClock(24_000)
+    await jest.advanceTimersByTimeAsync(24_000)
     return app
   }
 
@@ -107,7 +105,7 @@ describe('reply-acks', () => {
     const { store, services } = await startWithEightMessages()
 
     services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-7  :on my way{AB}07')
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
 
     expect(getTexts(store).at(-1)).toBe('on my way')
     expect(getStatuses(store).slice(5)).toEqual(['sent', 'acked', 'sent', 'received'])
@@ -131,7 +129,7 @@ describe('sending by RF', () => {
     await sendText(store)
 
     services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-7  :ack1')
-    await advanceClock(5 * MINUTE_MS)
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS)
 
     expect(getMessages(store)).toMatchObject([{ status: 'acked', via: 'rf' }])
     expect(getRfPayloads(services)).toEqual([':Q2DEF    :hello{1'])
@@ -151,9 +149,9 @@ describe('sending by RF', () => {
     const { store } = await startRadioStore()
     await sendText(store)
 
-    await advanceClock(209_000)
+    await jest.advanceTimersByTimeAsync(209_000)
     expect(getStatuses(store)).toEqual(['sent'])
-    await advanceClock(1000)
+    await jest.advanceTimersByTimeAsync(1000)
     expect(getMessages(store)).toMatchObject([{ status: 'failed', failureReason: 'noAck', retries: 3 }])
   })
 
@@ -164,7 +162,7 @@ describe('sending by RF', () => {
     await app.store.dispatch((_dispatch, _getState, { storage }) => storage.flushWrites())
 
     const { store, services } = await restartApp(app)
-    await advanceClock(5 * MINUTE_MS)
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS)
 
     expect(getStatuses(store)).toEqual(['acked'])
     expect(getRfPayloads(services)).toEqual([])
@@ -177,7 +175,7 @@ describe('both paths', () => {
     await sendText(store)
 
     addInboxAck(services)
-    await advanceClock(5 * MINUTE_MS)
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS)
 
     expect(getMessages(store)).toMatchObject([{ status: 'acked', via: 'both' }])
     expect(getRfPayloads(services)).toEqual([':Q2DEF    :hello{1'])
@@ -187,11 +185,11 @@ describe('both paths', () => {
     const { store, services } = await startRadioStore({ transmitVia: 'both' })
     services.network.setValue(false)
     const id = await sendText(store)
-    await advanceClock(4 * MINUTE_MS)
+    await jest.advanceTimersByTimeAsync(4 * MINUTE_MS)
     expect(selectCanRetry(store.getState(), getMessages(store)[0])).toBe(true)
 
     store.dispatch(retryMessage(id))
-    await advanceClock(1000)
+    await jest.advanceTimersByTimeAsync(1000)
 
     expect(getStatuses(store)).toEqual(['sent'])
     expect(getRfPayloads(services)).toHaveLength(5)
@@ -202,10 +200,10 @@ describe('both paths', () => {
     services.network.setValue(false)
     services.tnc.dropLink()
     const id = await sendText(store)
-    await advanceClock(5000)
+    await jest.advanceTimersByTimeAsync(5000)
 
     store.dispatch(retryMessage(id))
-    await advanceClock(1000)
+    await jest.advanceTimersByTimeAsync(1000)
 
     expect(getRfPayloads(services)).toEqual([':Q2DEF    :hello{1'])
   })
@@ -220,7 +218,7 @@ describe('both paths', () => {
     jest.setSystemTime(Date.now() + 6 * HOUR_MS)
 
     addInboxMessage(services, { msgNo, receivedAt })
-    await advanceClock(1000)
+    await jest.advanceTimersByTimeAsync(1000)
 
     expect(getTexts(store)).toEqual(['hi'])
     expect(getInternetPayloads(services)).toEqual([])
@@ -231,7 +229,7 @@ describe('both paths', () => {
     const receivedAt = Date.now() + 1000
     app.services.tnc.receiveLine('Q2DEF>APRS::Q1ABC-7  :hi{1')
     app.store.dispatch(deleteMessage(getMessages(app.store)[0].id))
-    await advanceClock(3000)
+    await jest.advanceTimersByTimeAsync(3000)
     jest.setSystemTime(Date.now() + 6 * HOUR_MS)
     const { store, services } = await restartApp(app)
 

@@ -108,7 +108,7 @@ describe('a message', () => {
   it.each([
     [31_000, 1],
     [32_000, 2]
-  ])('retried at once after a rej has, %i ms later, been submitted %i times', async (elapsedMs, expectedCount) => {
+  ])('retried immediately after a rej has, %i ms later, been submitted %i times', async (elapsedMs, expectedCount) => {
     services.outbox.updateDelivery(await submitMessage(), { status: 'rejected' })
 
     queueMessage(store)
@@ -243,7 +243,7 @@ describe('receiveAck', () => {
     expect(getStatusReport(store, 'm1').status).toBe('acked')
   })
 
-  it('ignores an ack for a message that has not left the phone', async () => {
+  it('ignores an ack for a message that was never submitted', async () => {
     await setIsOnline(false)
     queueMessage(store)
 

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
-import { setIsUserPinned } from '../auth'
+import { setIsUserChangeBlocked } from '../auth'
 import { scheduleDeadline, subscribeWithBackoff, syncSubscriptions, watchSelector } from '../effects'
 import { selectOwnStationId } from '../profile'
 import { checkDeadlines, startEffects } from '../runtime'
@@ -35,7 +35,7 @@ function subscribeToDelivery(itemId, { dispatch, extra: { outbox } }) {
   })
 }
 
-// Other domains persist under their own keys, so a killed app can leave them behind the queue.
+// Other domains persist under their own keys, so their state can be outdated after the app was killed.
 function reportStoredItems(_action, { dispatch, getState }) {
   selectItems(getState()).forEach(item => dispatch(reportItem(item)))
 }
@@ -55,7 +55,9 @@ export function registerOutboxListeners(startListening) {
     effect: ({ payload }, { dispatch }) => dispatch(recordDigipeat(payload.packet))
   })
   watchSelector(startListening, selectTransmitSettings, (_settings, { dispatch }) => dispatch(failRevokedItems()))
-  watchSelector(startListening, selectHasServerItems, (hasItems, { dispatch }) => dispatch(setIsUserPinned(hasItems)))
+  watchSelector(startListening, selectHasServerItems, (hasItems, { dispatch }) =>
+    dispatch(setIsUserChangeBlocked(hasItems))
+  )
   syncSubscriptions(startListening, { selectKeys: selectSubmittedItemIds, subscribe: subscribeToDelivery })
 
   // Expiry is registered first, so that a resumed app fails stale items before a worker takes them.

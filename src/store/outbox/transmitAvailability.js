@@ -18,7 +18,7 @@ export const selectPermittedPaths = createSelector(
   (profile, tncKind) => getTransmitPermission({ profile, isTncConnected: tncKind !== null }).allowedPaths
 )
 
-/** Without coverage, a message waits for the internet indefinitely, so the user may start RF for it again. */
+/** While offline, a message waits for the internet indefinitely, so the user may start RF for it again. */
 export function selectCanAddRfPath(state, id) {
   const item = selectItemByReferenceId(state, id)
   if (!item || !selectTransmitPermission(state).allowedPaths.includes('rf')) return false

@@ -13,17 +13,15 @@ import { createFakeStatusSource } from '../../../dev/fakes/device/statusSource'
 import { buildFakePurchaseReceipt, UNVERIFIABLE_PURCHASE_RECEIPT } from '../../../dev/fakes/purchaseReceipts'
 import { createTestStore, flushStorage, restartTestStore } from '../../../test/support/createTestStore'
 
-const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs)
-
 async function purchaseMonthlyPlan(store) {
   await store.dispatch(purchasePlan('monthly'))
-  await advanceTime(0)
+  await jest.advanceTimersByTimeAsync(0)
 }
 
 async function createSubscribedStore({ durationMs = DAY_MS } = {}) {
   const { store, services } = await createTestStore()
   services.billing.startSubscription({ expiresAt: Date.now() + durationMs })
-  await advanceTime(0)
+  await jest.advanceTimersByTimeAsync(0)
   return { store, services }
 }
 
@@ -79,7 +77,7 @@ describe('purchasing', () => {
     expect(selectIsPremium(store.getState())).toBe(false)
 
     services.auth.setReachable(true)
-    await advanceTime(60_000)
+    await jest.advanceTimersByTimeAsync(60_000)
 
     expect(selectIsPremium(store.getState())).toBe(true)
   })
@@ -88,20 +86,20 @@ describe('purchasing', () => {
     const { store, services } = await createTestStore()
 
     services.billing.setEntitlement({ plan: 'yearly', purchaseReceipt: { store: 'appStore', token: 'unsigned' } })
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectIsPremium(store.getState())).toBe(false)
     expect(selectBillingFailureCode(store.getState())).toBe('refused')
   })
 
-  it('keeps a purchase that completes while an earlier store query is unanswered', async () => {
+  it('keeps a purchase that completes while an earlier store query is pending', async () => {
     const { store, services } = await createTestStore()
-    const slowEmptyAnswer = new Promise(resolve => setTimeout(resolve, 1000, null))
-    jest.spyOn(services.billing, 'getEntitlement').mockReturnValueOnce(slowEmptyAnswer)
+    const slowEmptyResponse = new Promise(resolve => setTimeout(resolve, 1000, null))
+    jest.spyOn(services.billing, 'getEntitlement').mockReturnValueOnce(slowEmptyResponse)
     await services.billing.setEntitlement(null)
 
     await purchaseMonthlyPlan(store)
-    await advanceTime(1000)
+    await jest.advanceTimersByTimeAsync(1000)
 
     expect(selectIsPremium(store.getState())).toBe(true)
   })
@@ -113,7 +111,7 @@ describe('an existing subscription', () => {
     billing.startSubscription()
 
     const { store } = await createTestStore({ services: { billing } })
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectIsPremium(store.getState())).toBe(true)
   })
@@ -124,9 +122,9 @@ describe('an existing subscription', () => {
 
     const { store } = await restartTestStore(subscribedApp, { services: { network: createFakeStatusSource(false) } })
 
-    await advanceTime(HOUR_MS - 1)
+    await jest.advanceTimersByTimeAsync(HOUR_MS - 1)
     expect(selectIsPremium(store.getState())).toBe(true)
-    await advanceTime(1)
+    await jest.advanceTimersByTimeAsync(1)
     expect(selectIsPremium(store.getState())).toBe(false)
   })
 
@@ -136,7 +134,7 @@ describe('an existing subscription', () => {
 
     services.appState.setValue(false)
     services.appState.setValue(true)
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectIsPremium(store.getState())).toBe(true)
   })
@@ -145,7 +143,7 @@ describe('an existing subscription', () => {
     const { store, services } = await createSubscribedStore()
 
     services.billing.setEntitlement({ plan: 'yearly', purchaseReceipt: UNVERIFIABLE_PURCHASE_RECEIPT })
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectIsPremium(store.getState())).toBe(true)
   })
@@ -154,7 +152,7 @@ describe('an existing subscription', () => {
     const { store, services } = await createSubscribedStore()
 
     services.billing.startSubscription({ expiresAt: 1_900_000_000_000 })
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectEntitlement(store.getState()).expiresAt).toBe(1_900_000_000_000)
   })
@@ -167,7 +165,7 @@ describe('an existing subscription', () => {
     jest.spyOn(services.auth, 'signIn').mockResolvedValue(renewedSession)
     jest.spyOn(services.billing, 'getEntitlement').mockResolvedValue(storeEntitlement)
 
-    await advanceTime(HOUR_MS + 100)
+    await jest.advanceTimersByTimeAsync(HOUR_MS + 100)
 
     expect(selectEntitlement(store.getState()).expiresAt).toBe(1_900_000_000_000)
   })
@@ -176,7 +174,7 @@ describe('an existing subscription', () => {
     const { store, services } = await createSubscribedStore()
 
     services.billing.expireSubscription()
-    await advanceTime(0)
+    await jest.advanceTimersByTimeAsync(0)
 
     expect(selectIsPremium(store.getState())).toBe(false)
   })

@@ -7,7 +7,7 @@ export const premiumSlice = createSlice({
   initialState: { purchaseReceipt: null, entitlement: null, operation: null, failureCode: null },
   reducers: {
     setPurchaseReceipt(state, { payload: purchaseReceipt }) {
-      // A new object with the same token would cause a needless sign-in.
+      // A new object with the same token would cause a redundant sign-in.
       if (purchaseReceipt.token !== state.purchaseReceipt?.token) state.purchaseReceipt = purchaseReceipt
       state.failureCode = null
     },
@@ -15,7 +15,7 @@ export const premiumSlice = createSlice({
       state.purchaseReceipt = null
       state.entitlement = null
     },
-    /** Applies the server's answer for a receipt. An `entitlement` of null means that it was refused. */
+    /** Applies the server's verification of a receipt. An `entitlement` of null means that it was refused. */
     receivePurchaseVerification(state, { payload: { purchaseReceipt, entitlement } }) {
       if (purchaseReceipt.token !== state.purchaseReceipt?.token) return
       if (!entitlement) {

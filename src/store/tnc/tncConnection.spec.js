@@ -58,7 +58,7 @@ describe('reconnecting', () => {
     expect(getLink(store).reconnectAt - Date.now()).toBe(2000)
   })
 
-  it('keeps backing off when the TNC closes each connection at once', async () => {
+  it('keeps backing off when the TNC closes each connection immediately', async () => {
     const { store, services } = await createConnectedStore()
     services.tnc.dropLink()
     await jest.advanceTimersByTimeAsync(2000)
@@ -91,7 +91,7 @@ describe('reconnecting', () => {
     expect(getLink(store)).toMatchObject({ status: 'disconnected', errorCode: 'linkLost', reconnectAt: null })
   })
 
-  it.each(['appState', 'network'])('retries at once when %s becomes true', async serviceName => {
+  it.each(['appState', 'network'])('retries immediately when %s becomes true', async serviceName => {
     const { store, services } = await createConnectedStore()
     services[serviceName].setValue(false)
     services.tnc.dropLink()
@@ -101,7 +101,7 @@ describe('reconnecting', () => {
     expect(getLink(store).status).toBe('connecting')
   })
 
-  it('retries at once when Bluetooth is turned on', async () => {
+  it('retries immediately when Bluetooth is turned on', async () => {
     const { store, services } = await createConnectedStore(BLE_TNC_CONFIG)
     services.tnc.setBluetoothOn(false)
 

@@ -3,7 +3,7 @@ import { getBackoffDelayMs, SECOND_MS } from '@widepath/domain'
 
 export const MAX_MONITOR_ENTRY_COUNT = 500
 
-// A TNC that is busy with another client accepts a connection and closes it at once, which must not reset the backoff.
+// A TNC that is busy with another client accepts a connection and closes it immediately, which must not reset the backoff.
 const MIN_STABLE_LINK_MS = 10 * SECOND_MS
 
 const DISCONNECTED_LINK = {

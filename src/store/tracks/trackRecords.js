@@ -71,7 +71,7 @@ export async function readPoints(storage, { id, chunkCount }, onPoints) {
   return pointCount
 }
 
-// The summary goes last: chunks without one would be restored as a track.
+// The summary is removed last: chunks without one would be restored as a track.
 export function removeTrackRecords(storage, { id, chunkCount }) {
   const chunkKeys = Array.from({ length: chunkCount }, (_, chunkIndex) => getKey(id, chunkIndex))
   return Promise.all([...chunkKeys, getKey(id, SUMMARY_SUFFIX)].map(key => storage.removeItem(key)))

@@ -1,5 +1,6 @@
 import { selectBeaconStatus, sendManualBeacon } from '../../../src/store/beacon'
 import { createTestStore, OPERATOR_PROFILE, restartTestStore } from '../createTestStore'
+import { getInternetPayloads } from '../messages/messagesStore'
 import { runDueWork } from '../outbox/outboxStore'
 
 export const START_POSITION = { lat: 48.5, lon: 11.25 }
@@ -42,7 +43,7 @@ export async function emitFixes({ services }, durationSec, fixFields) {
 
 export const getBeaconStatus = ({ store }) => selectBeaconStatus(store.getState())
 
-export const getSentPayloads = ({ services }) => services.outbox.getSubmittedLines().map(line => line.split(':')[1])
+export const getSentPayloads = ({ services }) => getInternetPayloads(services)
 
 /** Returns the time of each beacon, in whole seconds after the first. */
 export function getSentOffsetsSec({ services }) {

@@ -44,7 +44,7 @@ const PERMISSION_CHANGE = fc.record({
   isGranted: MOSTLY_TRUE
 })
 
-/** Appends each line to `transmissions` at the moment when it leaves the phone, with the profile of that moment. */
+/** Appends each line to `transmissions` when it is transmitted, with the profile at that time. */
 function recordTransmissions({ store, services: { outbox, tnc } }, transmissions) {
   const recordLine = (path, line) =>
     transmissions.push({ path, line, sentAt: Date.now(), profile: selectProfile(store.getState()) })

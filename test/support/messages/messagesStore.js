@@ -22,7 +22,7 @@ export const getMessages = (store, peer = 'Q2DEF') => selectConversationMessages
 export const getTexts = (store, peer) => getMessages(store, peer).map(message => message.text)
 export const getStatuses = (store, peer) => getMessages(store, peer).map(message => message.status)
 
-/** Sends a message and lets it go out. Resolves with its id. */
+/** Sends a message and runs its first transmission. Resolves with its id. */
 export async function sendText(store, text = 'hello', peer = 'Q2DEF') {
   store.dispatch(sendMessage({ peer, text }))
   await runDueWork()

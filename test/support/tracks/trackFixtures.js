@@ -1,8 +1,8 @@
-const METERS_PER_DEGREE = 111_195.08
+import { METERS_PER_LAT_DEGREE } from '../../../src/tools/geodesy'
 
 /** Returns the position `northM` and `eastM` from 0° N, 10° E, where a degree has the same length on both axes. */
 export function buildPosition(northM, eastM = 0) {
-  return { lat: northM / METERS_PER_DEGREE, lon: 10 + eastM / METERS_PER_DEGREE }
+  return { lat: northM / METERS_PER_LAT_DEGREE, lon: 10 + eastM / METERS_PER_LAT_DEGREE }
 }
 
 export function buildPoint(fields) {

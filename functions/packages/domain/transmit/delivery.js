@@ -17,12 +17,12 @@ export function buildSentDelivery({ kind, transmitCount }, sentAt, timing) {
   }
 }
 
-/** Tells whether an item still awaits a transmission or an ack. */
+/** Returns whether an item still awaits a transmission or an ack. */
 export function isDeliveryPending({ kind, status }) {
   return status === 'queued' || (status === 'sent' && kind === 'message')
 }
 
-export function buildAnsweredDelivery({ isRejection }) {
+export function buildAckDelivery({ isRejection }) {
   return { status: isRejection ? 'rejected' : 'acked', failureReason: null, dueAt: null }
 }
 
@@ -30,7 +30,7 @@ export function buildFailedDelivery(failureReason) {
   return { status: 'failed', failureReason, dueAt: null }
 }
 
-/** Returns the failure reason of a pending item whose time has run out at `now`, or null. */
+/** Returns the failure reason of a pending item that has timed out at `now`, or null. */
 export function getTimeoutReason({ staleAt, transmitCount, dueAt }, now) {
   if (staleAt !== null && staleAt <= now) return 'expired'
   return transmitCount > MAX_RETRY_COUNT && dueAt <= now ? 'noAck' : null

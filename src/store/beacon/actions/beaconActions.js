@@ -10,7 +10,7 @@ import {
 } from '../../profile'
 import { selectAutoBeaconDueAt, selectBlockReason, selectIsAutoBeaconOn } from '../beaconSelectors'
 import { selectGapEndAt, selectHasFixTimedOut, selectIsBeaconQueued } from '../beaconSlice'
-import { correctForClockChange, queueBeacon, startPeriod } from './deliveryActions'
+import { correctClockRollback, queueBeacon, startPeriod } from './deliveryActions'
 import { waitForFix } from './fixActions'
 
 // The fix timeout does not run while the app is suspended, and a later fix is not the position that the user chose.
@@ -33,7 +33,7 @@ function getManualRefusalReason(state) {
 export const sendManualBeacon =
   ({ isPrivacyZoneConfirmed = false } = {}) =>
   async (dispatch, getState) => {
-    dispatch(correctForClockChange())
+    dispatch(correctClockRollback())
     const initialReason = getManualRefusalReason(getState())
     if (initialReason) return buildRefusal(initialReason)
 
@@ -63,7 +63,7 @@ export const sendAutoBeacon = () => async (dispatch, getState) => {
     if (!isAutoBeaconDue(getState())) return
   }
 
-  // A beacon in the zone is skipped, not postponed: beacons sent on leaving would outline the zone.
+  // A beacon in the zone is skipped, not postponed: beacons sent on exit would reveal its boundary.
   const isSkipped = isInPrivacyZone(fix, selectPrivacyZone(getState()))
   dispatch(isSkipped ? startPeriod(fix) : queueBeacon(fix))
 }

@@ -73,7 +73,7 @@ export const failOrphanedBeacon = () => (dispatch, getState) => {
 }
 
 /** After the phone's clock is set back, the stored times would suppress beacons until it reaches them again. */
-export const correctForClockChange =
+export const correctClockRollback =
   () =>
   (dispatch, getState, { timing }) => {
     const now = Date.now()

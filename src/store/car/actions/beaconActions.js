@@ -13,7 +13,7 @@ function showRefusal(refusalKind, reason) {
   return showCarAlert(confirmationKind ? { kind: confirmationKind } : { kind: refusalKind, reason })
 }
 
-/** Sends one beacon and reports its progress in the car. `options` go to sendManualBeacon. */
+/** Sends one beacon and reports its progress in the car. `options` are passed to sendManualBeacon. */
 export const sendCarBeacon = options => async (dispatch, getState) => {
   const requestedAt = Date.now()
   const pendingResult = dispatch(sendManualBeacon(options))

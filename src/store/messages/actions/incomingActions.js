@@ -42,13 +42,13 @@ export const receiveMessages =
     }
   }
 
-/** Numbers restart after a reinstallation, so a stored ack that is older than `message` answers an earlier one. */
+/** Numbers restart after a reinstallation, so a stored ack that is older than `message` matches an earlier one. */
 function isAckOutdated(state, ack, message) {
   // `createdAt` is in the future after a fast clock has been corrected.
   return ack.receivedAt + CLOCK_TOLERANCE_MS < Math.min(message.createdAt, getServerNow(state))
 }
 
-function findAnsweredMessage(state, ack) {
+function findMessageByAck(state, ack) {
   const peer = normalizeStationId(ack.sender)
   // The two-character reply-ack field pads a number with zeros.
   const msgNo = ack.msgNo.replace(/^0+/, '')
@@ -62,10 +62,10 @@ function findAnsweredMessage(state, ack) {
   )
 }
 
-/** Applies an ack, rej or reply-ack, also to a failed message that has left the outbox. */
+/** Applies an ack, rej or reply-ack, also to a failed message that is no longer in the outbox. */
 export const applyAck = ack => (dispatch, getState) => {
   if (ack.addresseeCallsign !== selectCallsign(getState())) return
-  const message = findAnsweredMessage(getState(), ack)
+  const message = findMessageByAck(getState(), ack)
   if (!message || message.status === 'acked') return
 
   const { id, peer, msgNo } = message

@@ -11,14 +11,14 @@ import { applyStatusReport } from './outgoingActions'
 // The extra day covers the retries of a message and a wrong phone clock.
 const DELETED_TEXT_RETENTION_MS = MESSAGE_RETENTION_MS + DAY_MS
 
-const isSettled = ({ isDeleted, status }) => isDeleted || status === 'acked' || status === 'rejected'
+const needsNoTransmission = ({ isDeleted, status }) => isDeleted || status === 'acked' || status === 'rejected'
 
-/** The history and the outbox are stored under different keys, so a killed app can leave either one behind. */
+/** The history and the outbox are stored under different keys, so either can be outdated after the app was killed. */
 const reconcileWithOutbox = () => (dispatch, getState) => {
   for (const message of selectStoredMessages(getState())) {
     const { id } = message
     const report = message.direction === 'out' && selectOutboxStatus(getState(), id)
-    if (report) dispatch(isSettled(message) ? cancelOutboxItem(id) : applyStatusReport(report))
+    if (report) dispatch(needsNoTransmission(message) ? cancelOutboxItem(id) : applyStatusReport(report))
     else if (isPending(message)) dispatch(updateMessage({ id, status: 'failed', failureReason: 'statusUnknown' }))
   }
 }

@@ -1,4 +1,4 @@
-import { buildAnsweredDelivery, buildFailedDelivery } from '@widepath/domain'
+import { buildAckDelivery, buildFailedDelivery } from '@widepath/domain'
 
 import { changeDelivery, endDeliveries, getPendingPaths, isPendingOnPath } from '../outboxItems'
 import { completeWork, failWork, selectItemById, startWork } from '../outboxSlice'
@@ -34,7 +34,7 @@ const submitItem =
 const withdrawItem =
   itemId =>
   async (dispatch, _getState, { outbox }) => {
-    // A denied deletion is given up, because it would block the queue forever.
+    // A denied deletion is not retried, because it would block the queue forever.
     await isDenied(outbox.withdrawItem(itemId))
     dispatch(updateItem(itemId, item => ({ ...item, needsWithdrawal: false })))
   }
@@ -60,9 +60,9 @@ function applyServerDelivery(item, delivery) {
 
   const isRejection = delivery.status === 'rejected'
   if (delivery.status !== 'acked' && !isRejection) return changedItem
-  return endDeliveries(changedItem, getPendingPaths(changedItem), buildAnsweredDelivery({ isRejection }))
+  return endDeliveries(changedItem, getPendingPaths(changedItem), buildAckDelivery({ isRejection }))
 }
 
-/** A null `delivery` means that the document is gone. It is not created again, since it may have been transmitted. */
+/** A null `delivery` means that the document is absent. It is not created again, since it may have been transmitted. */
 export const receiveServerDelivery = (itemId, delivery) =>
   updateItem(itemId, item => applyServerDelivery(item, delivery ?? buildFailedDelivery('statusUnknown')))

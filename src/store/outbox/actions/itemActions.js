@@ -1,5 +1,5 @@
 import { formatStationId, normalizeStationId } from '@widepath/aprs'
-import { buildAnsweredDelivery, buildFailedDelivery } from '@widepath/domain'
+import { buildAckDelivery, buildFailedDelivery } from '@widepath/domain'
 import { shallowEqual } from 'react-redux'
 
 import { selectOwnStationId } from '../../profile'
@@ -56,8 +56,8 @@ export const cancelOutboxItem = id => (dispatch, getState) => {
 
 const wasAttempted = item => Object.values(item.deliveries).some(delivery => delivery.wasAttempted)
 
-/** A message that the user retried has several items. An answer to any of them ends the latest. */
-function findAnsweredItem(state, { peer, msgNo }) {
+/** A message that the user retried has several items. An ack or rej for any of them ends the latest. */
+function findItemByAck(state, { peer, msgNo }) {
   const matchingItems = selectItems(state).filter(
     item =>
       item.kind === 'message' &&
@@ -72,10 +72,10 @@ function findAnsweredItem(state, { peer, msgNo }) {
 export const receiveAck =
   ({ peer, msgNo, isRejection = false }) =>
   (dispatch, getState) => {
-    const message = findAnsweredItem(getState(), { peer, msgNo })
+    const message = findItemByAck(getState(), { peer, msgNo })
     if (!message || buildStatusReport(message).status === 'acked') return
 
-    const outcome = buildAnsweredDelivery({ isRejection })
+    const outcome = buildAckDelivery({ isRejection })
     dispatch(updateItem(message.id, item => endDeliveries(item, Object.keys(item.deliveries), outcome)))
   }
 
@@ -91,7 +91,7 @@ export const failRevokedItems = () => (dispatch, getState) => {
   }
 }
 
-/** Gives up the paths on which `item` still waits. A submission that got no response may have been transmitted. */
+/** Fails the paths on which `item` still waits. A submission that got no response may have been transmitted. */
 export const expireItem = item => dispatch => {
   const paths = getScheduledPaths(item)
   const isUncertain = paths.includes('internet') && isPendingOnServer(item)

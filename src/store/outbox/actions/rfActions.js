@@ -26,7 +26,7 @@ const transmitItem =
     const { dueAt, transmitCount } = item.deliveries.rf
     const isStillPending = () => isPendingOnPath(selectItemById(getState(), item.id), 'rf')
 
-    // If the app is killed during the write, this deadline keeps the next launch from repeating the packet at once.
+    // If the app is killed during the write, this deadline keeps the next launch from repeating the packet early.
     dispatch(updateRfDelivery(item.id, { wasAttempted: true, dueAt: Date.now() + timing.minRetransmitIntervalMs }))
     await flushStorage()
     if (!isStillPending()) return
@@ -44,7 +44,7 @@ const transmitItem =
     await flushStorage()
   }
 
-/** Takes the next due RF step: one transmission, or the failure of an item whose time has run out. */
+/** Runs the next due RF step: one transmission, or the failure of an item that has timed out. */
 export const runRfWorker = () => async (dispatch, getState) => {
   const item = findNextItem(getState())
   const timeoutReason = getTimeoutReason({ ...item.deliveries.rf, staleAt: item.staleAt }, Date.now())
@@ -63,7 +63,7 @@ export const runRfWorker = () => async (dispatch, getState) => {
   }
 }
 
-/** Adds the digipeater of `packet` to `repeatedBy` if the packet is a copy of an item that went out on RF. */
+/** Adds the digipeater of `packet` to `repeatedBy` if the packet is a copy of an item transmitted on RF. */
 export const recordDigipeat = packet => (dispatch, getState) => {
   if (packet.senderId !== selectOwnStationId(getState()) || packet.thirdPartyGateway) return
   const digipeater = findDigipeater(packet.path)

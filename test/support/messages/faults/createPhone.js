@@ -1,3 +1,5 @@
+import { createCodedError } from '@widepath/domain'
+
 import { createFakeAuth } from '../../../../dev/fakes/auth'
 import { createFakeStatusSource } from '../../../../dev/fakes/device/statusSource'
 import { createFakeStorage } from '../../../../dev/fakes/device/storage'
@@ -6,7 +8,7 @@ import { stopEffects } from '../../../../src/store/runtime'
 import { createTestStore } from '../../createTestStore'
 
 const LOST_RESPONSE_PROBABILITY = 0.05
-const OFFLINE_ERROR = Object.assign(new Error('The phone is offline'), { code: 'unavailable' })
+const OFFLINE_ERROR = createCodedError('unavailable', 'The phone is offline')
 
 /** A phone whose app can be killed between two storage writes, and whose internet and TNC links can drop. */
 export function createPhone({ random, network }) {

@@ -1,4 +1,5 @@
 // Replaces firebase-admin/firestore with the subset that the outbox functions use, so that they run on fake timers.
+import { createSerialQueue } from '@widepath/domain'
 
 export const Timestamp = { fromMillis: millis => ({ toMillis: () => millis, valueOf: () => millis }) }
 
@@ -10,7 +11,7 @@ const OPERATORS = {
 
 const documentByPath = new Map()
 const listeners = new Set()
-let lastTransaction = Promise.resolve()
+const enqueueTransaction = createSerialQueue()
 
 export function readSnapshot(ref) {
   const { fields, createTime } = documentByPath.get(ref.path) ?? {}
@@ -45,8 +46,7 @@ function createQuery(collectionName, filters = []) {
 }
 
 function runTransaction(updateFunction) {
-  lastTransaction = lastTransaction.then(() => updateFunction(TRANSACTION))
-  return lastTransaction
+  return enqueueTransaction(() => updateFunction(TRANSACTION))
 }
 
 export const getFirestore = () => ({ collection: name => createQuery(name), runTransaction })
