@@ -2,21 +2,21 @@ import { createSerialQueue } from '@widepath/domain'
 
 import { i18n } from '../../i18n'
 import { watchSelector } from '../effects'
-import { selectHasLocationPermission, selectHasPermission } from '../permissions'
+import { selectHasPermission, selectPermissionStatus } from '../permissions'
 import { selectLanguage } from '../settings'
 import { setHasBackgroundFailure } from './backgroundSlice'
 
 const selectServiceInputs = state => ({
   consumers: state.background.consumers,
   restartCount: state.background.restartCount,
-  hasLocationPermission: selectHasLocationPermission(state),
+  locationPermission: selectPermissionStatus(state, 'location'),
   // Android shows the service's notification only if it is posted after the grant.
   hasNotificationPermission: selectHasPermission(state, 'notifications'),
   language: selectLanguage(state)
 })
 
-function updateService({ consumers, hasLocationPermission, language }, background) {
-  const needsLocation = hasLocationPermission && (consumers.beacon || consumers.track)
+function updateService({ consumers, locationPermission, language }, background) {
+  const needsLocation = locationPermission === 'granted' && (consumers.beacon || consumers.track)
   const needsDevice = consumers.tnc
   if (!needsLocation && !needsDevice) return background.stop()
 
@@ -34,11 +34,19 @@ function updateService({ consumers, hasLocationPermission, language }, backgroun
 
 export function registerBackgroundListeners(startListening) {
   const enqueueUpdate = createSerialQueue()
+  let latestInputs
 
   watchSelector(startListening, selectServiceInputs, (inputs, { dispatch, extra: { background } }) => {
-    enqueueUpdate(() => updateService(inputs, background)).then(
-      () => dispatch(setHasBackgroundFailure(false)),
-      () => dispatch(setHasBackgroundFailure(true))
-    )
+    latestInputs = inputs
+    return enqueueUpdate(async () => {
+      // An update with outdated or incomplete inputs would need a restart, which Android refuses in the background.
+      if (inputs !== latestInputs || inputs.locationPermission === null) return
+      try {
+        await updateService(inputs, background)
+        dispatch(setHasBackgroundFailure(false))
+      } catch {
+        dispatch(setHasBackgroundFailure(true))
+      }
+    })
   })
 }

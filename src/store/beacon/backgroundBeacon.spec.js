@@ -1,4 +1,4 @@
-import { connectFakeTnc } from '../../../dev/fakes/connectFakeTnc'
+import { connectFakeTnc, TCP_TNC_CONFIG } from '../../../dev/fakes/connectFakeTnc'
 import {
   BEACON_PERMISSIONS,
   getBeaconStatus,
@@ -6,6 +6,7 @@ import {
   restartBeaconStore,
   startBeaconStore
 } from '../../../test/support/beacon/beaconStore'
+import { flushStorage } from '../../../test/support/createTestStore'
 import { runDueWork } from '../../../test/support/outbox/outboxStore'
 import { selectNotice } from '../notices'
 import { requestPermission } from '../permissions'
@@ -55,6 +56,17 @@ describe('the background service', () => {
     await runDueWork()
 
     expect(services.background.runningOptions).toBeNull()
+  })
+
+  it('has both of its types from its first start after a launch', async () => {
+    const app = await startBeaconStore({ profile: INTERVAL_PROFILE })
+    await connectFakeTnc(app.store, TCP_TNC_CONFIG)
+    await flushStorage(app.store)
+    const background = { start: jest.fn(), stop: jest.fn() }
+
+    await restartBeaconStore(app, { services: { background } })
+
+    expect(background.start.mock.calls[0][0]).toMatchObject({ needsLocation: true, needsDevice: true })
   })
 
   it('keeps running while the TNC is disconnected', async () => {
