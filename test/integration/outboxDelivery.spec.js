@@ -136,6 +136,14 @@ describe('applyAcks', () => {
     expect(await fetchOutboxDocument(message)).toMatchObject({ status, dueAt: null })
   })
 
+  it('matches a reply-ack whose number is padded with a zero', async () => {
+    const message = await transmitMessage(await signInOperator('Q4DZ'))
+
+    await applyAcks([buildAck(message, { msgNo: '01' })])
+
+    expect((await fetchOutboxDocument(message)).status).toBe('acked')
+  })
+
   it('ignores an ack with another sender, addressee or number', async () => {
     const message = await transmitMessage(await signInOperator('Q4DJ'))
 

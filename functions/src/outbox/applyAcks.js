@@ -1,4 +1,4 @@
-import { buildAckDelivery } from '@widepath/domain'
+import { buildAckDelivery, normalizeMessageNumber } from '@widepath/domain'
 
 import { fetchItemsByAckKeys, updateItems } from './outboxDocuments.js'
 
@@ -6,7 +6,7 @@ import { fetchItemsByAckKeys, updateItems } from './outboxDocuments.js'
 const MAX_KEYS_PER_QUERY = 30
 
 export function buildAckKey({ stationId, peer, msgNo }) {
-  return `${stationId}>${peer}{${msgNo}`
+  return `${stationId}>${peer}{${normalizeMessageNumber(msgNo)}`
 }
 
 function getKeyOfAck(ack) {

@@ -17,6 +17,11 @@ export function extractAck(packet) {
   return msgNo ? { ...getAddressFields(packet), msgNo, isRejection: rejNo !== null } : null
 }
 
+/** Removes leading zeros, with which the two-character reply-ack field pads a number. */
+export function normalizeMessageNumber(msgNo) {
+  return msgNo.replace(/^0+/, '')
+}
+
 /** Returns the text message that `packet` carries, or null. A bulletin is not a message. */
 export function extractMessage(packet) {
   if (!packet.message) return null

@@ -1,5 +1,5 @@
 import { normalizeStationId } from '@widepath/aprs'
-import { MINUTE_MS } from '@widepath/domain'
+import { MINUTE_MS, normalizeMessageNumber } from '@widepath/domain'
 
 import { getServerNow } from '../../connection'
 import { enqueueAck, receiveAck } from '../../outbox'
@@ -50,8 +50,7 @@ function isAckOutdated(state, ack, message) {
 
 function findMessageByAck(state, ack) {
   const peer = normalizeStationId(ack.sender)
-  // The two-character reply-ack field pads a number with zeros.
-  const msgNo = ack.msgNo.replace(/^0+/, '')
+  const msgNo = normalizeMessageNumber(ack.msgNo)
   return selectStoredMessages(state).findLast(
     message =>
       message.msgNo === msgNo &&
