@@ -1,5 +1,5 @@
 import { subscribeWhile } from './effects'
-import { checkDeadlines, selectAreEffectsStarted, setIsForeground } from './runtime'
+import { checkDeadlines, selectAreEffectsStarted, selectIsForeground, setIsForeground } from './runtime'
 
 function subscribeToAppState({ dispatch, extra: { appState, flushStorage } }) {
   return appState.subscribe(isForeground => {
@@ -12,4 +12,9 @@ function subscribeToAppState({ dispatch, extra: { appState, flushStorage } }) {
 
 export function registerLifecycleListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectAreEffectsStarted, subscribe: subscribeToAppState })
+  // The car screen changes settings while the phone is in the background.
+  startListening({
+    predicate: (action, state) => checkDeadlines.match(action) && !selectIsForeground(state),
+    effect: (_action, { extra: { flushStorage } }) => flushStorage()
+  })
 }

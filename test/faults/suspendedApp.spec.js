@@ -1,13 +1,17 @@
 import { HOUR_MS } from '@widepath/domain'
 
-import { sendManualBeacon } from '../../src/store/beacon'
+import { sendManualBeacon, setAutoBeacon } from '../../src/store/beacon'
+import { connectCar } from '../../src/store/car'
 import {
   emitFixes,
   getBeaconStatus,
   getSentPayloads,
+  restartBeaconStore,
   sendBeaconNow,
+  START_POSITION,
   startBeaconStore
 } from '../support/beacon/beaconStore'
+import { flushStorage } from '../support/createTestStore'
 import { updateLastDelivery } from '../support/messages/messagesStore'
 
 /** Advances the clock without running any timer. */
@@ -56,5 +60,21 @@ describe('after the app was suspended for an hour', () => {
     updateLastDelivery(app.services, { status: 'sent', transmitCount: 1 })
 
     expect(getBeaconStatus(app).lastSentBeacon.sentAt).toBeLessThan(Date.parse('2027-01-08T12:01:01Z'))
+  })
+})
+
+describe('on a locked phone with stopped timers', () => {
+  it('automatic beacons that were turned off in the car stay off after a kill', async () => {
+    const app = await startBeaconStore({ profile: { beaconMode: 'interval' } })
+    app.services.appState.setValue(false)
+    await app.store.dispatch(connectCar())
+    await flushStorage(app.store)
+
+    app.store.dispatch(setAutoBeacon(false))
+    app.services.location.emitFix(START_POSITION)
+    jest.clearAllTimers()
+    await jest.advanceTimersByTimeAsync(HOUR_MS)
+
+    expect(getSentPayloads(await restartBeaconStore(app))).toEqual([])
   })
 })
