@@ -28,6 +28,15 @@ describe('on a network without internet access', () => {
     expect(selectIsPremium(store.getState())).toBe(true)
   })
 
+  it('premium lasts when the store reports a change and then no subscription', async () => {
+    const { store, services } = await restartSubscriberWithoutInternet()
+
+    await services.billing.setEntitlement(null)
+    await runDueWork()
+
+    expect(selectIsPremium(store.getState())).toBe(true)
+  })
+
   it('premium ends if the store still reports no subscription once the server is reachable', async () => {
     const { store, services } = await restartSubscriberWithoutInternet()
 

@@ -22,7 +22,6 @@ function subscribeToPurchases({ dispatch, extra: { billing } }) {
 export function registerPremiumListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectAreEffectsStarted, subscribe: subscribeToPurchases })
   scheduleDeadline(startListening, { selectDeadlineAt: selectExpiryDeadlineAt, onDeadline: handleExpiry })
-  // Without internet access a store can report no subscription instead of an error, which would end premium.
   watchSelector(startListening, selectIsServerReachable, (isServerReachable, { dispatch }) => {
     if (isServerReachable) dispatch(refreshPurchaseReceipt())
   })

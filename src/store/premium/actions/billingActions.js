@@ -1,3 +1,4 @@
+import { selectIsServerReachable } from '../../connection'
 import { openUrl } from '../../notices'
 import {
   clearSubscription,
@@ -53,8 +54,10 @@ export const refreshPurchaseReceipt =
     try {
       const entitlement = await billing.getEntitlement()
       const hasNewerReceipt = selectPurchaseReceipt(getState()) !== previousReceipt
+      // Without internet access, a store can report no subscription instead of an error.
+      const isResultReliable = !hasNewerReceipt && selectIsServerReachable(getState())
       if (entitlement) dispatch(setPurchaseReceipt(entitlement.purchaseReceipt))
-      else if (!hasNewerReceipt) dispatch(clearSubscription())
+      else if (isResultReliable) dispatch(clearSubscription())
     } catch {
       // An unreachable store changes nothing: the verified entitlement lasts until it expires.
     }
