@@ -72,10 +72,10 @@ describe('syncSubscriptions', () => {
 })
 
 describe('scheduleDeadline', () => {
-  function createDeadlineStore(delayMs) {
+  function createDeadlineStore(delayMs, options) {
     const onDeadline = jest.fn(({ dispatch }) => dispatch(setValue(null)))
     const store = createValueStore(Date.now() + delayMs, startListening =>
-      scheduleDeadline(startListening, { selectDeadlineAt: selectValue, onDeadline })
+      scheduleDeadline(startListening, { selectDeadlineAt: selectValue, onDeadline, ...options })
     )
     return { store, onDeadline }
   }
@@ -98,6 +98,18 @@ describe('scheduleDeadline', () => {
     store.dispatch(checkDeadlines())
 
     expect(onDeadline).toHaveBeenCalledTimes(1)
+  })
+
+  it.each([
+    [false, 0],
+    [true, 1]
+  ])('with isDueOnClockRollback %s fires %i times after the clock is set back', (isDueOnClockRollback, callCount) => {
+    const { onDeadline } = createDeadlineStore(5000, { isDueOnClockRollback })
+
+    jest.setSystemTime(Date.now() - 3_600_000)
+    jest.advanceTimersByTime(5000)
+
+    expect(onDeadline).toHaveBeenCalledTimes(callCount)
   })
 
   it('fires a deadline beyond the range of setTimeout', () => {

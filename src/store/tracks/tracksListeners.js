@@ -30,6 +30,7 @@ export function registerTracksListeners(startListening) {
   subscribeWhile(startListening, { selectIsActive: selectIsRecording, subscribe: acquireDeviceServices })
   scheduleDeadline(startListening, {
     selectDeadlineAt: selectCheckpointAt,
-    onDeadline: ({ dispatch }) => dispatch(saveCheckpoint())
+    onDeadline: ({ dispatch }) => dispatch(saveCheckpoint()),
+    isDueOnClockRollback: true
   })
 }

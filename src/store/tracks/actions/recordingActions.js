@@ -39,9 +39,7 @@ export const recordFix = fix => (dispatch, getState) => {
   if (!selectIsRecording(getState())) return
   const now = Date.now()
   const recording = applyFix(selectRecording(getState()), fix, now)
-  // Setting the clock back would postpone the scheduled checkpoint.
-  const isClockSetBack = now < recording.track.lastActiveAt
-  if (isChunkFull(recording.openChunk) || isClockSetBack) dispatch(saveRecording(advanceDuration(recording, now)))
+  if (isChunkFull(recording.openChunk)) dispatch(saveRecording(advanceDuration(recording, now)))
   else dispatch(setRecording(recording))
 }
 
