@@ -1,11 +1,24 @@
 import { parseCrashReport } from './parseCrashReport.js'
 import { buildCrashReportFixture } from '../../../test/support/crashReports/buildCrashReportFixture.js'
 
+function buildReportOfSize(byteCount) {
+  const emptyReport = buildCrashReportFixture({ stack: '' })
+  return { ...emptyReport, stack: 'a'.repeat(byteCount - Buffer.byteLength(JSON.stringify(emptyReport))) }
+}
+
 describe('parseCrashReport', () => {
   it('returns a valid report unchanged', () => {
     const report = buildCrashReportFixture()
 
     expect(parseCrashReport(report)).toEqual(report)
+  })
+
+  it('accepts 32,768 bytes', () => {
+    expect(() => parseCrashReport(buildReportOfSize(32_768))).not.toThrow()
+  })
+
+  it.each([32_769, 10_000_000])('refuses %i bytes', byteCount => {
+    expect(() => parseCrashReport(buildReportOfSize(byteCount))).toThrow(`at most 32768 bytes, received ${byteCount}`)
   })
 
   it('measures the size limit in bytes', () => {

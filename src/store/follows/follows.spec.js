@@ -31,6 +31,17 @@ describe('follows', () => {
     expect(selectIsFollowed(store.getState(), 'Q2DEF-6')).toBe(true)
   })
 
+  it('keeps six follows and adds no seventh after premium has ended', async () => {
+    const { store, services } = await createStoreWithFollows(FIVE_IDS)
+    grantPremium({ store, services }, { expiresAt: Date.now() + 1000 })
+    store.dispatch(toggleFollow('Q2DEF-6'))
+    await jest.advanceTimersByTimeAsync(1000)
+
+    store.dispatch(toggleFollow('Q2DEF-7'))
+
+    expect(selectFollowedIds(store.getState())).toEqual([...FIVE_IDS, 'Q2DEF-6'])
+  })
+
   it('unfollows at the limit', async () => {
     const { store } = await createStoreWithFollows(FIVE_IDS)
 

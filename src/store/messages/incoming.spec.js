@@ -37,6 +37,15 @@ describe('automatic acks', () => {
     expect(getInternetPayloads(services)).toEqual([])
   })
 
+  it('acks a message that is just under 30 minutes old', async () => {
+    const { services } = await startOperatorStore()
+
+    addInboxMessage(services, { receivedAt: Date.parse('2027-01-08T11:30:01Z') })
+    await runDueWork()
+
+    expect(getInternetPayloads(services)).toEqual([':Q2DEF    :ack1'])
+  })
+
   it('acks a retry again without a second bubble', async () => {
     const { store, services } = await startOperatorStore()
     addInboxMessage(services)
@@ -73,6 +82,16 @@ describe('duplicates', () => {
     addInboxMessage(services, secondMessage)
 
     expect(getMessages(store)).toHaveLength(2)
+  })
+
+  it('drops the same number and text just under 30 minutes later', async () => {
+    const { store, services } = await startOperatorStore()
+    addInboxMessage(services)
+    jest.setSystemTime(Date.now() + 30 * MINUTE_MS - 1)
+
+    addInboxMessage(services)
+
+    expect(getTexts(store)).toEqual(['hi'])
   })
 
   it('ignores the echo of a message to another own SSID', async () => {
