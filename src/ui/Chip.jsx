@@ -43,6 +43,7 @@ const createStyles = ({ space }) => ({
     maxWidth: '100%',
     minHeight: space * 4,
     paddingHorizontal: space * 1.5,
+    paddingVertical: space / 2,
     borderRadius: space * 2
   },
   label: { flexShrink: 1 }

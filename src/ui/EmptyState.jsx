@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native'
 
 import { useStyles } from '../styles'
 import { Button } from './Button'
+import { useSizeClass } from './hooks/useSizeClass'
 import { Illustration } from './Illustration'
 import { Text } from './Text'
 
@@ -13,16 +14,19 @@ const INLINE_ILLUSTRATION_SIZE = 128
  */
 export function EmptyState({ icon, title, description, action, isInline = false }) {
   const styles = useStyles(createStyles)
+  const { isNarrow, isShort } = useSizeClass()
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, isInline && styles.inlineContent, isShort && styles.horizontalContent]}>
       <Illustration icon={icon} maxSize={isInline ? INLINE_ILLUSTRATION_SIZE : undefined} />
-      <Text role="heading" variant="title" style={styles.text}>
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant" style={styles.text}>
-        {description}
-      </Text>
-      {action && <Button style={styles.button} {...action} />}
+      <View style={styles.message}>
+        <Text role="heading" variant="title" style={styles.text}>
+          {title}
+        </Text>
+        <Text variant={isNarrow ? 'secondary' : 'body'} color="onSurfaceVariant" style={styles.text}>
+          {description}
+        </Text>
+        {action && <Button style={styles.button} {...action} />}
+      </View>
     </View>
   )
   if (isInline) return content
@@ -35,7 +39,10 @@ export function EmptyState({ icon, title, description, action, isInline = false 
 
 const createStyles = ({ space }) => ({
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
-  content: { alignItems: 'center', gap: space * 1.5, padding: space * 3 },
-  text: { width: '100%', maxWidth: space * 50, textAlign: 'center' },
-  button: { marginTop: space, paddingHorizontal: space * 3 }
+  content: { alignItems: 'center', gap: space * 1.5, paddingHorizontal: space * 3, paddingVertical: space },
+  inlineContent: { paddingVertical: space * 3 },
+  horizontalContent: { flexDirection: 'row', justifyContent: 'center', gap: space * 4 },
+  message: { flexShrink: 1, gap: space, width: '100%', maxWidth: space * 50 },
+  text: { textAlign: 'center' },
+  button: { alignSelf: 'center', maxWidth: '100%', marginTop: space * 1.5, paddingHorizontal: space * 3 }
 })

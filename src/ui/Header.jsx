@@ -18,9 +18,9 @@ export function Header({ title, stationId, subtitle, actions = [], hasBackButton
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { top, left, right } = useSafeAreaInsets()
-  const { isNarrow, isShort } = useSizeClass()
+  const { isNarrow, isShort, hasLargeText } = useSizeClass()
   // Without a back button, a title has room at any width.
-  const isCompact = isNarrow && hasBackButton
+  const isCompact = (isNarrow || hasLargeText) && hasBackButton
   const titleStyle = isCompact && styles.compactTitle
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

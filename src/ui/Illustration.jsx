@@ -4,7 +4,9 @@ import { useStyles } from '../styles'
 import { Icon } from './Icon'
 import { StationSymbol } from './symbols'
 
-const MAX_WINDOW_HEIGHT_FRACTION = 0.24
+const MIN_SIZE_PT = 96
+// The height of the bars and the text around an illustration, at the default font scale.
+const RESERVED_HEIGHT_PT = 480
 
 // Diameters and offsets are fractions of the illustration's size.
 const RINGS = [
@@ -21,7 +23,8 @@ const SYMBOLS = [
 /** An icon inside concentric range rings with three station symbols. */
 export function Illustration({ icon, maxSize = 200 }) {
   const styles = useStyles(createStyles)
-  const size = Math.min(maxSize, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION)
+  const { height, fontScale } = useWindowDimensions()
+  const size = Math.max(MIN_SIZE_PT, Math.min(maxSize, height - RESERVED_HEIGHT_PT * fontScale))
   return (
     <View aria-hidden style={[styles.illustration, { width: size, height: size }]}>
       {RINGS.map(({ diameter, opacity }) => (

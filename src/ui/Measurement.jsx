@@ -36,7 +36,7 @@ export function MeasurementGrid({ style, children }) {
 const createStyles = ({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space * 1.5 },
   // Below a third and a half, so that one wider cell does not wrap its row.
-  cell: { minWidth: '31%', maxWidth: '100%', paddingRight: space * 1.25 },
-  wideCell: { minWidth: '46%', paddingRight: space * 2.5 },
+  cell: { minWidth: '31%', maxWidth: '100%', paddingRight: space * 1.75 },
+  wideCell: { minWidth: '46%', paddingRight: space * 2 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space / 2 }
 })

@@ -1,31 +1,17 @@
-import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-
-import { useStyles } from '../styles'
+import { ContentColumn } from './ContentColumn'
 import { Header } from './Header'
 
 /**
- * A header above content that stays inside the safe area. Other props go to the Header.
- * A tab screen has no back button, and its tab bar covers the bottom inset. Unless `isFullWidth` is set, the content is
- * a centred column on wide displays.
+ * A Header, which takes the remaining props, above a ContentColumn.
+ * A tab screen has no back button, and its tab bar covers the bottom inset.
  */
-export function Screen({ isTabScreen = false, isFullWidth = false, children, ...headerProps }) {
-  const styles = useStyles(createStyles)
-  const { left, right, bottom } = useSafeAreaInsets()
-  const insetStyle = { paddingLeft: left, paddingRight: right, paddingBottom: isTabScreen ? 0 : bottom }
+export function Screen({ isTabScreen = false, isFullWidth, children, ...headerProps }) {
   return (
-    <View style={styles.screen}>
+    <>
       <Header hasBackButton={!isTabScreen} {...headerProps} />
-      <View style={[styles.body, insetStyle]}>
-        <View style={[styles.content, !isFullWidth && styles.column]}>{children}</View>
-      </View>
-    </View>
+      <ContentColumn isFullWidth={isFullWidth} hasBottomInset={!isTabScreen}>
+        {children}
+      </ContentColumn>
+    </>
   )
 }
-
-const createStyles = ({ colors, sizes }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  body: { flex: 1, alignItems: 'center' },
-  content: { flex: 1, width: '100%' },
-  column: { maxWidth: sizes.maxContentWidth }
-})

@@ -9,6 +9,7 @@ export function SheetScrollView({ style, children }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      persistentScrollbar
       style={style}
       onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setContentHeight(height)}

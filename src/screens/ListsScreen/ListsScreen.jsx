@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next'
 
 import { FollowedTab } from './components/FollowedTab'
 import { NearbyTab } from './components/NearbyTab'
-import { TabColumn } from './components/TabColumn'
 import { TabLabel } from './components/TabLabel'
 import { useStyles } from '../../styles'
-import { Screen, useIsMotionReduced } from '../../ui'
+import { ContentColumn, Header, useIsMotionReduced } from '../../ui'
 
 const Tab = createMaterialTopTabNavigator()
 
-const renderColumn = ({ children }) => <TabColumn>{children}</TabColumn>
+const renderColumn = ({ children }) => <ContentColumn>{children}</ContentColumn>
 const renderLabel = ({ children, focused }) => <TabLabel title={children} isFocused={focused} />
 
 export function ListsScreen({ navigation }) {
@@ -28,12 +27,13 @@ export function ListsScreen({ navigation }) {
     onPress: () => navigation.navigate('Search', { opensStationPage: true })
   }
   return (
-    <Screen isTabScreen isFullWidth title={t('lists.title')} actions={[searchAction]}>
+    <>
+      <Header title={t('lists.title')} actions={[searchAction]} />
       <Tab.Navigator screenLayout={renderColumn} screenOptions={screenOptions}>
         <Tab.Screen name="Nearby" component={NearbyTab} options={{ title: t('lists.nearby.title') }} />
         <Tab.Screen name="Followed" component={FollowedTab} options={{ title: t('lists.followed.title') }} />
       </Tab.Navigator>
-    </Screen>
+    </>
   )
 }
 

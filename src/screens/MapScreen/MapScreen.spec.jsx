@@ -158,19 +158,19 @@ describe('the Station sheet', () => {
   })
 })
 
-describe('Center on me', () => {
+describe('Centre on me', () => {
   afterEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false))
 
   it('is hidden without the location permission', async () => {
     await renderMap()
 
-    expect(screen.queryByRole('button', { name: 'Center on me' })).not.toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Centre on me' })).not.toBeOnTheScreen()
   })
 
   it('moves the camera to the user', async () => {
     const { user, setCamera } = await renderMap({ permissions: { location: 'granted' }, position: { lat: 46, lon: 8 } })
 
-    await user.press(screen.getByRole('button', { name: 'Center on me' }))
+    await user.press(screen.getByRole('button', { name: 'Centre on me' }))
 
     expect(setCamera.mock.lastCall[0].centerCoordinate).toEqual([8, 46])
   })
@@ -179,7 +179,7 @@ describe('Center on me', () => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true)
     const { user, setCamera } = await renderMap({ permissions: { location: 'granted' }, position: { lat: 46, lon: 8 } })
 
-    await user.press(screen.getByRole('button', { name: 'Center on me' }))
+    await user.press(screen.getByRole('button', { name: 'Centre on me' }))
 
     expect(setCamera.mock.lastCall[0].animationMode).toBe('none')
   })

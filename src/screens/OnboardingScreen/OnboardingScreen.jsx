@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 
 import { updateSettings } from '../../store/settings'
 import { useStyles, useTheme } from '../../styles'
-import { Button, FocusedStatusBar, IconButton, usePermission } from '../../ui'
+import { Button, FocusedStatusBar, IconButton, usePermission, useSizeClass } from '../../ui'
 import { LocationPage } from './components/LocationPage'
 import { PageIndicator } from './components/PageIndicator'
 import { ThemePage } from './components/ThemePage'
@@ -20,6 +20,7 @@ export function OnboardingScreen({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { action: locationAction } = usePermission('location')
+  const { isShort } = useSizeClass()
   const pageIndex = route.params?.pageIndex ?? 0
   const Page = PAGES[pageIndex]
 
@@ -37,9 +38,9 @@ export function OnboardingScreen({ navigation, route }) {
         {pageIndex > 0 && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
         <Button variant="text" label={t('onboarding.skip')} onPress={completeOnboarding} style={styles.skipButton} />
       </View>
-      <View style={styles.column}>
+      <View style={isShort ? styles.row : styles.column}>
         <Page />
-        <View style={styles.footer}>
+        <View style={[styles.footer, isShort && styles.sideFooter]}>
           <PageIndicator pageIndex={pageIndex} pageCount={PAGES.length} />
           {Page === LocationPage ? (
             <>
@@ -63,5 +64,7 @@ const createStyles = ({ colors, space }) => ({
   topBar: { flexDirection: 'row', paddingHorizontal: space },
   skipButton: { marginLeft: 'auto' },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: space * 60 },
+  row: { flex: 1, flexDirection: 'row' },
+  sideFooter: { justifyContent: 'flex-end', width: '40%' },
   footer: { gap: space, paddingHorizontal: space * 3, paddingBottom: space * 2 }
 })

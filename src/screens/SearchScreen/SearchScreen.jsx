@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
@@ -7,13 +7,12 @@ import { useDispatch } from 'react-redux'
 import { SearchBar } from './components/SearchBar'
 import { SearchResults } from './components/SearchResults'
 import { locateSearchResult, setSearchQuery } from '../../store/search'
-import { useStyles } from '../../styles'
+import { ContentColumn } from '../../ui'
 
 /** A result is shown on the map, unless the route's `opensStationPage` parameter is set. */
 export function SearchScreen({ navigation, route }) {
-  const styles = useStyles(createStyles)
   const dispatch = useDispatch()
-  const { left, right, bottom } = useSafeAreaInsets()
+  const { bottom } = useSafeAreaInsets()
   const opensStationPage = route.params?.opensStationPage
 
   useEffect(() => () => dispatch(setSearchQuery('')), [dispatch])
@@ -30,14 +29,13 @@ export function SearchScreen({ navigation, route }) {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <SearchBar />
-      <View style={[styles.results, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <ContentColumn hasBottomInset>
         <SearchResults onStationPress={openResult} />
-      </View>
+      </ContentColumn>
     </KeyboardAvoidingView>
   )
 }
 
-const createStyles = ({ colors, sizes }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  results: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth }
+const styles = StyleSheet.create({
+  screen: { flex: 1 }
 })

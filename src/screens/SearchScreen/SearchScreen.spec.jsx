@@ -4,6 +4,7 @@ import { SECOND_MS } from '@widepath/domain'
 import { failStationQueries } from '../../../dev/fakes/failStationQueries'
 import { buildStation, setConnected } from '../../../test/support/map/mapFixtures'
 import { advanceTime, renderApp } from '../../../test/support/renderApp'
+import { selectFollowedIds } from '../../store/follows'
 import { selectSelectedStationId } from '../../store/map'
 import { receiveStations } from '../../store/stations'
 
@@ -62,6 +63,20 @@ describe('SearchScreen', () => {
     await renderSearch('q9')
 
     expect(getHeading('No station found')).toBeOnTheScreen()
+  })
+
+  it('follows a callsign that has no packets yet', async () => {
+    const { store, user } = await renderSearch('q9new-11')
+
+    await user.press(getButton(/^Follow /))
+
+    expect(selectFollowedIds(store.getState())).toEqual(['Q9NEW-11'])
+  })
+
+  it.each(['q9', 'q9new-', 'q9new-16', 'aid 3'])('does not offer to follow "%s"', async query => {
+    await renderSearch(query)
+
+    expect(screen.queryByRole('button', { name: /^Follow / })).not.toBeOnTheScreen()
   })
 
   it('explains a failed query', async () => {

@@ -6,6 +6,7 @@ import { MissingStation } from './components/MissingStation'
 import { PacketList } from './components/PacketList'
 import { StationDetails } from './components/StationDetails'
 import { StationMenu } from './components/StationMenu'
+import { useShowOnMapAction } from './useShowOnMapAction'
 import { acquireHistory, releaseHistory } from '../../store/history'
 import { acquireStation, releaseStation } from '../../store/stations'
 import { Screen, useVisibleEffect } from '../../ui'
@@ -18,6 +19,7 @@ export function StationScreen({ route }) {
   const station = useStation(stationId)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const followAction = useFollowAction(stationId, 'headerAccent')
+  const showOnMapAction = useShowOnMapAction(station)
   const menuAction = { icon: 'dots-vertical', label: t('common.moreActions'), onPress: () => setIsMenuOpen(true) }
 
   useVisibleEffect(
@@ -32,7 +34,7 @@ export function StationScreen({ route }) {
   )
 
   return (
-    <Screen stationId={stationId} actions={[followAction, menuAction]}>
+    <Screen stationId={stationId} actions={[showOnMapAction, followAction, menuAction].filter(Boolean)}>
       {station ? (
         <PacketList key={stationId} stationId={stationId} header={<StationDetails station={station} />} />
       ) : (

@@ -10,5 +10,9 @@ export function useShowOnMapAction(station) {
   const dispatch = useDispatch()
   const hasMarker = useSelector(state => station !== null && isStationOnMap(station, selectAgeReferenceAt(state)))
   if (!hasMarker) return null
-  return { icon: 'map-outline', label: t('station.showOnMap'), onPress: () => dispatch(showStationOnMap(station.id)) }
+  return {
+    icon: 'map-marker-outline',
+    label: t('station.showOnMap'),
+    onPress: () => dispatch(showStationOnMap(station.id))
+  }
 }

@@ -73,7 +73,7 @@ export function Chart({
 }
 
 const createStyles = ({ colors, space }) => ({
-  chart: { flexDirection: 'row', gap: space / 2 },
+  chart: { flexDirection: 'row', gap: space },
   valueAxis: { justifyContent: 'space-between', minWidth: space * 4, maxWidth: '30%' },
   plotColumn: { flex: 1 },
   horizontalAxis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: space / 2 },

@@ -10,7 +10,7 @@ import { ButtonRow } from '../ButtonRow'
 import { useServices } from '../ServicesContext'
 
 /** The Message and Directions buttons, followed by `children`. An object cannot receive messages, but its owner can. */
-export function StationActions({ station, messageVariant = 'tonal', children }) {
+export function StationActions({ station, messageVariant = 'tonal', hasIcons = true, children }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -20,14 +20,14 @@ export function StationActions({ station, messageVariant = 'tonal', children }) 
     <ButtonRow>
       <Button
         variant={messageVariant}
-        icon="message-text"
+        icon={hasIcons && 'message-text'}
         label={station.ownerCallsign ? t('station.messageOwner') : t('station.message')}
         onPress={() => navigation.navigate('Conversation', { peer })}
       />
       {station.lat !== null && (
         <Button
           variant="tonal"
-          icon="directions"
+          icon={hasIcons && 'directions'}
           label={t('station.directions')}
           onPress={() => dispatch(openUrl(buildDirectionsUrl(station, platform)))}
         />

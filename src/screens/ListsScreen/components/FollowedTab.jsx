@@ -35,7 +35,7 @@ export function FollowedTab({ navigation }) {
     )
   }
   const mapChip = hasMarkers && (
-    <Chip icon="map-outline" label={t('station.showOnMap')} onPress={() => dispatch(showFollowedOnMap())} />
+    <Chip icon="map-marker-outline" label={t('station.showOnMap')} onPress={() => dispatch(showFollowedOnMap())} />
   )
   const footer =
     stationIds.length >= maxFollowCount ? <PremiumBanner reason="followLimit" style={styles.offer} /> : null

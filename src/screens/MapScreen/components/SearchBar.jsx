@@ -4,17 +4,24 @@ import { View } from 'react-native'
 
 import { ConnectionChip } from './ConnectionChip'
 import { useStyles } from '../../../styles'
-import { Icon, Text, Touchable } from '../../../ui'
+import { Icon, Text, Touchable, useSizeClass } from '../../../ui'
 
 export function SearchBar() {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { isNarrow, hasLargeText } = useSizeClass()
   return (
     <View style={styles.bar}>
       <Touchable aria-label={t('map.search')} style={styles.field} onPress={() => navigation.navigate('Search')}>
         <Icon name="magnify" color="onSurface" />
-        <Text color="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.placeholder}>
+        <Text
+          variant={isNarrow || hasLargeText ? 'secondary' : 'body'}
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.placeholder}
+        >
           {t('map.search')}
         </Text>
       </Touchable>

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next'
 
 import { OnboardingPage } from './OnboardingPage'
-import { ListRow } from '../../../ui'
+import { ListRow, useSizeClass } from '../../../ui'
 
 const REASON_ICONS = { distances: 'map-marker-distance', beacons: 'access-point', privacy: 'shield-check-outline' }
 
 export function LocationPage() {
   const { t } = useTranslation()
+  // On the smallest phones the illustration would push the reasons out of view.
+  const icon = useSizeClass().isNarrow ? null : 'crosshairs-gps'
   return (
-    <OnboardingPage icon="crosshairs-gps" title={t('onboarding.locationTitle')}>
+    <OnboardingPage icon={icon} title={t('onboarding.locationTitle')}>
       {Object.entries(REASON_ICONS).map(([reason, icon]) => (
         <ListRow
           key={reason}

@@ -1,14 +1,19 @@
 import { ScrollView } from 'react-native'
 
 import { useStyles } from '../../../styles'
-import { Illustration, Text } from '../../../ui'
+import { Illustration, Text, useSizeClass } from '../../../ui'
 
 export function OnboardingPage({ icon, title, description, children }) {
   const styles = useStyles(createStyles)
+  const { isNarrow, isShort } = useSizeClass()
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <Illustration icon={icon} />
-      <Text role="heading" variant="headline" style={styles.title}>
+      {icon && !isShort && <Illustration icon={icon} />}
+      <Text
+        role="heading"
+        variant={isNarrow ? 'title' : 'headline'}
+        style={[styles.title, isShort && styles.shortTitle]}
+      >
         {title}
       </Text>
       {Boolean(description) && (
@@ -24,5 +29,6 @@ export function OnboardingPage({ icon, title, description, children }) {
 const createStyles = ({ space, sizes }) => ({
   page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space },
   title: { margin: sizes.margin, textAlign: 'center' },
+  shortTitle: { marginTop: 0, marginBottom: space / 2 },
   description: { marginHorizontal: sizes.margin, marginBottom: space * 3, textAlign: 'center' }
 })

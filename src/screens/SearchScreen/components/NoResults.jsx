@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { NoMatch } from './NoMatch'
 import { EmptyState, SkeletonList } from '../../../ui'
 import { FeedFailure } from '../../../ui/stations'
 
@@ -9,10 +10,7 @@ export function NoResults({ query, status, onRetry }) {
     return <EmptyState icon="magnify" title={t('search.idleTitle')} description={t('search.idleDescription')} />
   }
   if (status === 'loading') return <SkeletonList />
-  if (status === 'loaded') {
-    const description = t('search.emptyDescription', { query })
-    return <EmptyState icon="magnify-close" title={t('search.emptyTitle')} description={description} />
-  }
+  if (status === 'loaded') return <NoMatch query={query} />
   return (
     <FeedFailure
       failureTitle={t('search.failedTitle')}

@@ -35,7 +35,7 @@ export function ChartTabs({ options, value, onChange }) {
 }
 
 const createStyles = ({ colors, space, sizes }) => ({
-  tabs: { flexGrow: 1 },
+  tabs: { flexGrow: 1, gap: space / 2 },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,5 +8,5 @@ export function ChipRow(viewProps) {
 }
 
 const createStyles = ({ space }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space / 2, rowGap: space }
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space * 0.75, rowGap: space }
 })

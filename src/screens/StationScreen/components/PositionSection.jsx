@@ -5,7 +5,6 @@ import { ReportAge } from './ReportAge'
 import { useStyles } from '../../../styles'
 import { formatLocator } from '../../../tools/maidenhead'
 import { ListRow, Section, usePermission } from '../../../ui'
-import { useShowOnMapAction } from '../useShowOnMapAction'
 
 // Indexed by the number of digits that the station withholds, so that no more precision is shown than it sent.
 const FRACTION_DIGIT_COUNTS = [5, 3, 2, 1, 1]
@@ -19,14 +18,13 @@ function formatCoordinates({ lat, lon, ambiguityDigitCount }) {
 export function PositionSection({ station }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
-  const showOnMapAction = useShowOnMapAction(station)
   const permission = usePermission('location')
   const isApproximate = station.ambiguityDigitCount > 0
   return (
     <Section title={t('station.position.title')}>
       <ReportAge station={station} reportedAt={station.positionAt} style={styles.age} />
       <CopyRow
-        icon={isApproximate ? 'map-marker-radius-outline' : 'map-marker-outline'}
+        icon={isApproximate ? 'map-marker-radius-outline' : 'crosshairs'}
         text={formatCoordinates(station)}
         description={isApproximate ? t('station.position.approximate') : t('station.position.coordinates')}
       />
@@ -35,9 +33,6 @@ export function PositionSection({ station }) {
         text={formatLocator(station).slice(0, LOCATOR_LENGTHS[station.ambiguityDigitCount])}
         description={t('station.position.locator')}
       />
-      {showOnMapAction && (
-        <ListRow icon={showOnMapAction.icon} title={showOnMapAction.label} onPress={showOnMapAction.onPress} />
-      )}
       {!permission.isGranted && (
         <ListRow
           icon="crosshairs-question"

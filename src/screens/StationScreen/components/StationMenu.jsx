@@ -4,16 +4,12 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectPackets } from '../../../store/history'
 import { copyText } from '../../../store/notices'
 import { ActionSheet } from '../../../ui'
-import { useStation } from '../../../ui/stations'
-import { useShowOnMapAction } from '../useShowOnMapAction'
 
 export function StationMenu({ stationId, ...sheetProps }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const showOnMapAction = useShowOnMapAction(useStation(stationId))
   const latestPacket = useSelector(state => selectPackets(state, stationId)[0])
   const actions = [
-    showOnMapAction,
     { icon: 'content-copy', label: t('station.copyCallsign'), onPress: () => dispatch(copyText(stationId)) },
     latestPacket && {
       icon: 'code-tags',

@@ -46,6 +46,7 @@ const createStyles = ({ space }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space
+    columnGap: space * 2,
+    rowGap: space
   }
 })
