@@ -136,14 +136,38 @@ describe('paging', () => {
     expect(getStatusTexts(store).at(-1)).toBe('120')
   })
 
-  it('reads at most 2,000 packets for charts', async () => {
-    services.stationFeed.receiveLines(buildNumberTexts(2500).map(buildStatusLine))
+  it('loads a 7-day chart of a station that reports every minute', async () => {
+    storeStatusReports(services, 10_000)
+    grantPremium({ store, services })
+    await jest.advanceTimersByTimeAsync(SECOND_MS)
+    await openHistory(store)
+
+    await store.dispatch(loadChartPackets(STATION_ID, 7 * DAY_MS))
+
+    expect(getPackets(store)).toHaveLength(10_000)
+    expect(getHistoryStatus(store)).toBe('complete')
+  })
+
+  it('truncates a chart at 12,000 packets', async () => {
+    services.stationFeed.receiveLines(buildNumberTexts(20_000).map(buildStatusLine))
     await openHistory(store)
 
     await store.dispatch(loadChartPackets(STATION_ID, DAY_MS))
-    await store.dispatch(loadChartPackets(STATION_ID, DAY_MS))
 
-    expect(getPackets(store)).toHaveLength(2000)
+    expect(getPackets(store)).toHaveLength(12_000)
+    expect(getHistoryStatus(store)).toBe('truncated')
+  })
+
+  it('stops loading a chart when its history is released', async () => {
+    services.stationFeed.receiveLines(buildNumberTexts(2500).map(buildStatusLine))
+    await openHistory(store)
+    const fetchPackets = jest.spyOn(services.stationFeed, 'fetchPackets')
+
+    const loadPromise = store.dispatch(loadChartPackets(STATION_ID, DAY_MS))
+    store.dispatch(releaseHistory(STATION_ID))
+    await loadPromise
+
+    expect(fetchPackets).toHaveBeenCalledTimes(1)
   })
 })
 
