@@ -1,6 +1,5 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { parseStationId } from '@widepath/aprs'
-import { getSearchKey } from '@widepath/domain'
 import { shallowEqual } from 'react-redux'
 
 import { getSearchPrefixes } from './getSearchPrefixes'
@@ -11,9 +10,10 @@ export const MAX_SEARCH_RESULT_COUNT = 50
 
 const STABLE_ARRAY_OPTIONS = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } }
 
-const getStationKey = weakMapMemoize(station => getSearchKey(station.id))
+// Unlike typed text, an id is trimmed ASCII.
+const getStationKey = station => station.id.toUpperCase()
 // Padding sorts SSID 9 before SSID 10.
-const getSortKey = weakMapMemoize(station => getStationKey(station).replace(/-(\d)$/, '-0$1'))
+const getSortKey = station => getStationKey(station).replace(/-(\d)$/, '-0$1')
 
 function getSortedIds(stations) {
   return stations

@@ -10,7 +10,7 @@ import { setIsForeground, startEffects } from '../runtime'
 const SAVE_DELAY_MS = 30_000
 
 const selectCacheDueAt = state => state.stations.feed.cacheDueAt
-const selectCacheInputs = state => [state.stations.stationById, selectFollowedIds(state)]
+const selectCacheInputs = state => [state.stations.collection, selectFollowedIds(state)]
 
 export function registerCacheListeners(startListening) {
   let storedRecords

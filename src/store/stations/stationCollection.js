@@ -9,40 +9,51 @@ export const receiveStations = createAction('stations/receiveStations')
 export const acceptRfPacket = createAction('stations/acceptRfPacket')
 export const removeStations = createAction('stations/removeStations')
 
-function mergeStations(stationById, stations) {
-  const nextStationById = new Map(stationById)
-  for (const station of stations) {
-    nextStationById.set(station.id, mergeStationCopies(nextStationById.get(station.id), station))
+// Unlike an object, a Map accepts any object name as a key.
+function createCollection(stations) {
+  return { stations, indexById: new Map(stations.map((station, index) => [station.id, index])) }
+}
+
+export function findStation({ stations, indexById }, stationId) {
+  return indexById.has(stationId) ? stations[indexById.get(stationId)] : undefined
+}
+
+/** Stores `mergeStation(knownStation, station)` for each of `receivedStations`. */
+function upsertStations(collection, receivedStations, mergeStation) {
+  const stations = collection.stations.slice()
+  // Copying a Map costs far more than copying an array, and most batches only replace stations.
+  const hasNewId = receivedStations.some(station => !collection.indexById.has(station.id))
+  const indexById = hasNewId ? new Map(collection.indexById) : collection.indexById
+  for (const station of receivedStations) {
+    if (!indexById.has(station.id)) indexById.set(station.id, stations.length)
+    const index = indexById.get(station.id)
+    stations[index] = mergeStation(stations[index], station)
   }
-  return nextStationById
+  return { stations, indexById }
 }
 
-function mergeRfPacket(stationById, { packet, receivedAt }) {
+function mergeRfPacket(collection, { packet, receivedAt }) {
   const reception = { receivedAt, source: 'rf' }
-  const [station, describedStation] = mergePacketIntoStations(id => stationById.get(id), packet, reception)
-  const nextStationById = new Map(stationById).set(station.id, { ...station, rfHeardAt: receivedAt })
-  return describedStation ? nextStationById.set(describedStation.id, describedStation) : nextStationById
+  const [station, ...describedStations] = mergePacketIntoStations(id => findStation(collection, id), packet, reception)
+  const mergedStations = [{ ...station, rfHeardAt: receivedAt }, ...describedStations]
+  return upsertStations(collection, mergedStations, (_knownStation, mergedStation) => mergedStation)
 }
 
-function omitStations(stationById, stationIds) {
-  const nextStationById = new Map(stationById)
-  for (const stationId of stationIds) nextStationById.delete(stationId)
-  return nextStationById
+function omitStations({ stations }, stationIds) {
+  const omittedIds = new Set(stationIds)
+  return createCollection(stations.filter(station => !omittedIds.has(station.id)))
 }
 
-/**
- * Reduces a Map from id to station without Immer, whose drafting and freezing cost more than the update itself.
- * Unlike an object, a Map accepts any object name as a key and keeps insertion order for numeric names too.
- */
-export function reduceStationCollection(stationById = new Map(), { type, payload }) {
+/** Keeps the stations in order of arrival. It avoids Immer, whose drafting and freezing cost more than the update. */
+export function reduceStationCollection(collection = createCollection([]), { type, payload }) {
   switch (type) {
     case receiveStations.type:
-      return payload.length > 0 ? mergeStations(stationById, payload) : stationById
+      return payload.length > 0 ? upsertStations(collection, payload, mergeStationCopies) : collection
     case removeStations.type:
-      return payload.length > 0 ? omitStations(stationById, payload) : stationById
+      return payload.length > 0 ? omitStations(collection, payload) : collection
     case acceptRfPacket.type:
-      return mergeRfPacket(stationById, payload)
+      return mergeRfPacket(collection, payload)
     default:
-      return stationById
+      return collection
   }
 }

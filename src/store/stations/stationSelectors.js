@@ -2,27 +2,26 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
 import { isStationOnMap } from './stationAge'
+import { findStation } from './stationCollection'
 import { containsPosition, getBoundsAround } from '../../tools/bounds'
 import { getDistanceM } from '../../tools/geodesy'
 import { selectClockOffsetMs } from '../connection'
 import { selectUserPosition } from '../location'
 import { selectNearbyRadiusKm } from '../settings'
 
-const selectStationCollection = state => state.stations.stationById
+const selectStationCollection = state => state.stations.collection
 
 // A station that only another station's telemetry definition names has never been heard.
 const isHeard = station => station.lastHeardAt !== null
 
 /** The station, of any age, or null. */
 export function selectStationById(state, stationId) {
-  const station = selectStationCollection(state).get(stationId)
+  const station = findStation(selectStationCollection(state), stationId)
   return station && isHeard(station) ? station : null
 }
 
 /** Every known station, including expired ones, killed objects and those without a position. */
-export const selectAllStations = createSelector([selectStationCollection], stationById =>
-  Array.from(stationById.values()).filter(isHeard)
-)
+export const selectAllStations = createSelector([selectStationCollection], ({ stations }) => stations.filter(isHeard))
 
 /** The server's time, refreshed once a minute. Fading and expiry are evaluated against it. */
 export const selectAgeReferenceAt = state => state.stations.feed.agesCheckedAt + selectClockOffsetMs(state)
@@ -30,19 +29,20 @@ export const selectAgeReferenceAt = state => state.stations.feed.agesCheckedAt +
 /** The stations that have a marker. */
 export const selectPlottedStations = createSelector(
   [selectStationCollection, selectAgeReferenceAt],
-  (stationById, now) => Array.from(stationById.values()).filter(station => isStationOnMap(station, now))
+  ({ stations }, now) => stations.filter(station => isStationOnMap(station, now))
 )
 
 /** Returns the ids of the `stations` within `radiusKm` of `position`, nearest first. */
 export function findNearbyIds(stations, position, radiusKm) {
   if (!position) return []
   const bounds = getBoundsAround(position, radiusKm)
-  return stations
-    .filter(station => containsPosition(bounds, station))
-    .map(station => ({ id: station.id, distanceM: getDistanceM(position, station) }))
-    .filter(({ distanceM }) => distanceM <= radiusKm * 1000)
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ id }) => id)
+  const sortKeys = []
+  stations.forEach((station, index) => {
+    const distanceM = containsPosition(bounds, station) ? getDistanceM(position, station) : Infinity
+    // A typed array sorts without calling a comparator, so one number holds both the distance and the index.
+    if (distanceM <= radiusKm * 1000) sortKeys.push(Math.round(distanceM) * stations.length + index)
+  })
+  return Array.from(new Float64Array(sortKeys).sort(), sortKey => stations[sortKey % stations.length].id)
 }
 
 /** The array keeps its identity until the order changes, so that an update re-renders only its own row. */

@@ -53,7 +53,7 @@ const feedSlice = createSlice({
 
 export const stationsSlice = {
   name: 'stations',
-  reducer: combineReducers({ stationById: reduceStationCollection, feed: feedSlice.reducer })
+  reducer: combineReducers({ collection: reduceStationCollection, feed: feedSlice.reducer })
 }
 
 export const {

@@ -6,12 +6,13 @@ import { createCollisionGrid, getCellKey, projectPosition } from '../../tools/co
 import { isStationMoving } from '../../tools/isStationMoving'
 
 const DOTS_PER_SYMBOL_WIDTH = 2
+const PRIORITIES = { selected: 0, followed: 1, moving: 2, fixed: 3, muted: 4 }
 
 function getPriority(station, { selectedId, followedIds, freshness }) {
-  if (station.id === selectedId) return 'selected'
-  if (followedIds.has(station.id)) return 'followed'
-  if (isStationMuted(station, freshness)) return 'muted'
-  return isStationMoving(station) ? 'moving' : 'fixed'
+  if (station.id === selectedId) return PRIORITIES.selected
+  if (followedIds.has(station.id)) return PRIORITIES.followed
+  if (isStationMuted(station, freshness)) return PRIORITIES.muted
+  return isStationMoving(station) ? PRIORITIES.moving : PRIORITIES.fixed
 }
 
 function createMarker(station, options) {
@@ -22,14 +23,23 @@ function createMarker(station, options) {
   return { station, x, y, dotKey, priority: getPriority(station, options) }
 }
 
+/** Each priority keeps its order, so that an update does not change which of two neighbours gets the symbol. */
+function sortByPriority(markers) {
+  const groups = Object.values(PRIORITIES).map(() => [])
+  markers.forEach(marker => {
+    if (marker) groups[marker.priority].push(marker)
+  })
+  return [].concat(...groups)
+}
+
 function placeMarkers(markers, freshness) {
   const symbolGrid = createCollisionGrid()
   const occupiedDotKeys = new Set()
   const features = []
   const dotCoordinates = []
 
-  for (const marker of markers) {
-    if (occupiedDotKeys.has(marker.dotKey)) continue
+  markers.forEach(marker => {
+    if (occupiedDotKeys.has(marker.dotKey)) return
     occupiedDotKeys.add(marker.dotKey)
     const coordinates = buildCoordinates(marker.station)
     if (symbolGrid.placePoint(marker)) {
@@ -37,7 +47,7 @@ function placeMarkers(markers, freshness) {
     } else {
       dotCoordinates.push(coordinates)
     }
-  }
+  })
   if (dotCoordinates.length > 0) features.push(buildFeature('MultiPoint', dotCoordinates, { isDots: true }))
   return buildFeatureCollection(features)
 }
@@ -49,20 +59,15 @@ function placeMarkers(markers, freshness) {
  * Mapbox's collision detection cannot do this, as it would place a symbol's image, overlay and arrow separately.
  */
 export function createStationShapeBuilder(options) {
-  // An update replaces only the stations that changed.
-  const markerByStation = new WeakMap()
+  let previousStations = []
+  let markers = []
 
   return stations => {
-    // Each group keeps its order, so that an update does not change which of two neighbours gets the symbol.
-    const groups = { selected: [], followed: [], moving: [], fixed: [], muted: [] }
-    for (const station of stations) {
-      let marker = markerByStation.get(station)
-      if (marker === undefined) {
-        marker = createMarker(station, options)
-        markerByStation.set(station, marker)
-      }
-      if (marker) groups[marker.priority].push(marker)
-    }
-    return placeMarkers([].concat(...Object.values(groups)), options.freshness)
+    // An update replaces only the stations that changed, and the others normally keep their index.
+    markers = stations.map((station, index) =>
+      station === previousStations[index] ? markers[index] : createMarker(station, options)
+    )
+    previousStations = stations
+    return placeMarkers(sortByPriority(markers), options.freshness)
   }
 }

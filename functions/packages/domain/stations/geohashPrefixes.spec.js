@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { geohashForLocation } from 'geofire-common'
 
-import { getGeohashPrefixes } from './geohashPrefixes.js'
+import { getGeohashPrefix, getGeohashPrefixes } from './geohashPrefixes.js'
 import { getViewportBounds, PHONE_SIZE, TABLET_SIZE } from '../../../../test/support/relay/viewports.js'
 
 const latitudes = fc.integer({ min: -900, max: 900 }).map(tenths => tenths / 10)
@@ -32,6 +32,24 @@ function getMeanAddedShare(zoom, size) {
   }
   return shareSum / panCount
 }
+
+describe('getGeohashPrefix', () => {
+  it('equals the start of the geohash', () => {
+    const property = fc.property(latitudes, longitudes, (lat, lon) => {
+      expect(getGeohashPrefix({ lat, lon })).toBe(geohashForLocation([lat, lon], 3))
+    })
+
+    fc.assert(property, { seed: 1, numRuns: 2000 })
+  })
+
+  it.each([
+    [45, 11.25, 'spz'],
+    [-90, -180, '000'],
+    [90, 180, 'zzz']
+  ])('assigns the cell corner %d, %d to %s', (lat, lon, expectedPrefix) => {
+    expect(getGeohashPrefix({ lat, lon })).toBe(expectedPrefix)
+  })
+})
 
 describe('getGeohashPrefixes', () => {
   it('covers each position in the bounds with exactly one prefix', () => {

@@ -1,5 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
-import { geohashForLocation } from 'geofire-common'
+import { getGeohashPrefix } from '@widepath/domain'
 
 import { selectLivePrefixes, selectRetainedIds } from '../feedSelectors'
 import { isStationExpired } from '../stationAge'
@@ -7,11 +6,8 @@ import { removeStations } from '../stationCollection'
 import { selectAgeReferenceAt, selectPlottedStations } from '../stationSelectors'
 
 const MAX_STATION_COUNT = 6000
-const MAX_PREFIX_LENGTH = 3
 
-const getGeohash = weakMapMemoize(({ lat, lon }) =>
-  lat === null ? '' : geohashForLocation([lat, lon], MAX_PREFIX_LENGTH)
-)
+const getGeohash = station => (station.lat === null ? '' : getGeohashPrefix(station))
 
 function hasDeparted(station, ranges) {
   if (ranges.some(range => range.stationIds.has(station.id))) return false
@@ -31,8 +27,8 @@ export const removeDepartedStations = ranges => (dispatch, getState) => {
 /** Above MAX_STATION_COUNT, removes the earliest loaded stations that neither a listener nor the radio keeps current. */
 export const evictSurplusStations = () => (dispatch, getState) => {
   const state = getState()
-  const { stationById } = state.stations
-  const surplusCount = stationById.size - MAX_STATION_COUNT
+  const { stations } = state.stations.collection
+  const surplusCount = stations.length - MAX_STATION_COUNT
   if (surplusCount <= 0) return
 
   const retainedIds = selectRetainedIds(state)
@@ -46,6 +42,6 @@ export const evictSurplusStations = () => (dispatch, getState) => {
     return !station.rfHeardAt && !livePrefixes.some(prefix => geohash.startsWith(prefix))
   }
 
-  const surplusStations = Array.from(stationById.values()).filter(isEvictable).slice(0, surplusCount)
+  const surplusStations = stations.filter(isEvictable).slice(0, surplusCount)
   dispatch(removeStations(surplusStations.map(station => station.id)))
 }
