@@ -7,12 +7,13 @@ import { onTaskDispatched } from 'firebase-functions/tasks'
 import { isLeaseActive } from './lease.js'
 import { createRelayDatabase } from './relayDatabase.js'
 import { RELAY_INTERVALS } from './relayIntervals.js'
-import { enqueueRelay, RELAY_TIMEOUT_SECONDS } from './relayTasks.js'
+import { enqueueRelay, RELAY_MEMORY_MIB, RELAY_TIMEOUT_SECONDS } from './relayTasks.js'
 import { runRelay } from './runRelay.js'
 
 const RELAY_OPTIONS = {
   timeoutSeconds: RELAY_TIMEOUT_SECONDS,
-  memory: '1GiB',
+  memory: `${RELAY_MEMORY_MIB}MiB`,
+  cpu: 1,
   // A successor loads every station, which would delay its predecessor on a shared instance.
   concurrency: 1,
   // The watchdog restarts a failed relay.

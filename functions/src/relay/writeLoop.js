@@ -26,17 +26,22 @@ function createSuccessorJob({ relayId, startedAt, enqueueSuccessor, intervals, l
   })
 }
 
-/** Makes the lease owner's commits, one at a time, until a successor requests the handover. */
-export async function runWriteLoop(relay) {
-  const { pipeline, lease, intervals, signal } = relay
-  const jobs = [
+/** Returns the lease owner's jobs. Each is called once for every batch, and does its work only if it is due. */
+export function createWriteJobs(relay) {
+  const { pipeline, intervals } = relay
+  return [
     pipeline.packetWriter.storeNextBatch,
     createHeartbeatJob(relay),
     createPeriodicJob(pipeline.stationCache.removeExpiredStations, { intervalMs: intervals.expiryCheckIntervalMs }),
     createPeriodicJob(pipeline.tileWriter.storeDueTiles, { intervalMs: intervals.tileCheckIntervalMs }),
     createSuccessorJob(relay)
   ]
+}
 
+/** Makes the lease owner's commits, one at a time, until a successor requests the handover. */
+export async function runWriteLoop(relay) {
+  const { pipeline, lease, intervals, signal } = relay
+  const jobs = createWriteJobs(relay)
   while (!lease.isHandoverRequested()) {
     signal.throwIfAborted()
     const nextBatchAt = Date.now() + intervals.batchIntervalMs
