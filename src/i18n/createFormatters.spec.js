@@ -24,8 +24,26 @@ describe('formatMeasurement', () => {
     expect(createFormatters('en', units).formatMeasurement(quantity, value)).toBe(expectedText)
   })
 
-  it('uses a decimal comma in German', () => {
-    expect(createFormatters('de', 'metric').formatMeasurement('distanceM', 8940)).toBe('8,9 km')
+  it('uses the decimal separator and unit symbol of the language', () => {
+    expect(createFormatters('ru', 'metric').formatMeasurement('distanceM', 8940)).toBe('8,9 км')
+  })
+})
+
+describe('formatNumber', () => {
+  it.each([
+    ['de', '18.420,5'],
+    ['en', '18,420.5'],
+    ['es', '18.420,5'],
+    ['fr', '18\u202f420,5'],
+    ['it', '18.420,5'],
+    ['ja', '18,420.5'],
+    ['nl', '18.420,5'],
+    ['pt', '18.420,5'],
+    ['ru', '18\u00a0420,5'],
+    ['tr', '18.420,5'],
+    ['zh', '18,420.5']
+  ])('in %s returns %s', (language, expectedText) => {
+    expect(createFormatters(language, 'metric').formatNumber(18_420.5, 1)).toBe(expectedText)
   })
 })
 
@@ -38,15 +56,35 @@ describe('formatCompassPoint', () => {
   ])('formats %i degrees as %s', (bearingDeg, expectedText) => {
     expect(formatCompassPoint(bearingDeg)).toBe(expectedText)
   })
+
+  it.each([
+    ['de', 'SSO'],
+    ['ja', '南南東'],
+    ['ru', 'ЮЮВ']
+  ])('in %s formats 157 degrees as %s', (language, expectedText) => {
+    expect(createFormatters(language, 'metric').formatCompassPoint(157)).toBe(expectedText)
+  })
 })
 
 describe('formatRelativeTime', () => {
   it.each([
+    ['de', 'vor 4 Minuten'],
     ['en', '4 minutes ago'],
+    ['es', 'hace 4 minutos'],
+    ['fr', 'il y a 4 minutes'],
+    ['it', '4 minuti fa'],
+    ['ja', '4分前'],
+    ['nl', '4 minuten geleden'],
+    ['pt', 'há 4 minutos'],
     ['ru', '4 минуты назад'],
+    ['tr', '4 dakika önce'],
     ['zh', '4 分钟前']
-  ])('follows the language %s', (language, expectedText) => {
+  ])('in %s returns %s', (language, expectedText) => {
     expect(createFormatters(language, 'metric').formatRelativeTime(NOW - 240_000, NOW)).toBe(expectedText)
+  })
+
+  it('uses Brazilian wording for pt', () => {
+    expect(createFormatters('pt', 'metric').formatRelativeTime(NOW, NOW)).toBe('há poucos segundos')
   })
 
   it('treats a timestamp in the future as the present', () => {
@@ -68,11 +106,45 @@ describe('formatShortRelativeTime', () => {
 describe('formatDay', () => {
   it.each([
     ['Today', new Date(2027, 0, 8, 0, 1)],
-    ['Yesterday', new Date(2027, 0, 7, 23, 59)],
-    ['Jan 2', new Date(2027, 0, 2)],
-    ['Dec 24, 2026', new Date(2026, 11, 24)]
+    ['Yesterday', new Date(2027, 0, 7, 23, 59)]
   ])('returns %s', (expectedText, date) => {
     expect(formatDay(date.getTime(), NOW)).toBe(expectedText)
+  })
+
+  it.each([
+    ['de', '2. Jan.'],
+    ['en', 'Jan 2'],
+    ['es', '2 ene'],
+    ['fr', '2 janv.'],
+    ['it', '2 gen'],
+    ['ja', '1月2日'],
+    ['nl', '2 jan'],
+    ['pt', '2 de jan.'],
+    ['ru', '2 янв.'],
+    ['tr', '2 Oca'],
+    ['zh', '1月2日']
+  ])('in %s formats a day of the current year as %s', (language, expectedText) => {
+    const timestamp = new Date(2027, 0, 2).getTime()
+
+    expect(createFormatters(language, 'metric').formatDay(timestamp, NOW)).toBe(expectedText)
+  })
+
+  it.each([
+    ['de', '24. Dez. 2026'],
+    ['en', 'Dec 24, 2026'],
+    ['es', '24 de dic. de 2026'],
+    ['fr', '24 déc. 2026'],
+    ['it', '24 dic 2026'],
+    ['ja', '2026年12月24日'],
+    ['nl', '24 dec. 2026'],
+    ['pt', '24 de dez de 2026'],
+    ['ru', '24 дек. 2026 г.'],
+    ['tr', '24 Ara 2026'],
+    ['zh', '2026年12月24日']
+  ])('in %s formats a day of an earlier year as %s', (language, expectedText) => {
+    const timestamp = new Date(2026, 11, 24).getTime()
+
+    expect(createFormatters(language, 'metric').formatDay(timestamp, NOW)).toBe(expectedText)
   })
 })
 

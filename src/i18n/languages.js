@@ -11,7 +11,7 @@ export const LANGUAGE_NAMES = {
   pt: 'Português',
   tr: 'Türkçe',
   ru: 'Русский',
-  zh: '中文',
+  zh: '简体中文',
   ja: '日本語'
 }
 

@@ -7,10 +7,18 @@ import 'moment/locale/fr'
 import 'moment/locale/it'
 import 'moment/locale/ja'
 import 'moment/locale/nl'
-import 'moment/locale/pt'
+import 'moment/locale/pt-br'
 import 'moment/locale/ru'
 import 'moment/locale/tr'
 import 'moment/locale/zh-cn'
+
+import { DEFAULT_LANGUAGE } from './languages'
+
+// In Intl and in the translations, `pt` is Brazilian Portuguese and `zh` is Simplified Chinese.
+const MOMENT_LOCALE_BY_LANGUAGE = { pt: 'pt-br', zh: 'zh-cn' }
+
+// Each locale import also sets moment's global locale.
+moment.locale(DEFAULT_LANGUAGE)
 
 const padTwoDigits = value => String(value).padStart(2, '0')
 
@@ -23,7 +31,7 @@ function splitDuration(durationMs) {
 }
 
 export function createTimeFormatters({ language, t }) {
-  const momentLocale = language === 'zh' ? 'zh-cn' : language
+  const momentLocale = MOMENT_LOCALE_BY_LANGUAGE[language] ?? language
   const dayFormat = new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short' })
   const createMoment = timestamp => moment(timestamp).locale(momentLocale)
 
