@@ -1,6 +1,8 @@
 import { View } from 'react-native'
 
 import { useStyles, useTheme } from '../styles'
+import { Button } from './Button'
+import { Card } from './Card'
 import { useSizeClass } from './hooks/useSizeClass'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -27,6 +29,16 @@ export function StatusHeading({ icon, tone, title, description, children, ...vie
         {children}
       </View>
     </View>
+  )
+}
+
+/** A card with a StatusHeading and an optional `action` (Button props). */
+export function StatusCard({ action, style, ...headingProps }) {
+  return (
+    <Card style={style}>
+      <StatusHeading aria-live="polite" {...headingProps} />
+      {action && <Button {...action} />}
+    </Card>
   )
 }
 

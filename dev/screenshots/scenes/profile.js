@@ -58,8 +58,7 @@ export const scenes = [
   { name: 'symbols', ...SYMBOL_PICKER },
   {
     name: 'symbolsOverlay',
-    route: { name: 'SymbolPicker', params: { symbolTable: 'E', symbolCode: '>' } },
-    act: ({ typeText }) => typeText('symbolPicker.search', 'car')
+    route: { name: 'SymbolPicker', params: { symbolTable: 'E', symbolCode: '>' } }
   },
   { name: 'symbolsNoResults', ...SYMBOL_PICKER, act: ({ typeText }) => typeText('symbolPicker.search', 'zzz') },
   { name: 'settings', ...BEACON_SETTINGS },

@@ -5,19 +5,20 @@ import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Conversation } from './components/Conversation'
+import { usePeerSubtitle } from './usePeerSubtitle'
 import { showStationOnMap } from '../../store/map'
 import { selectAreMessagesLoaded } from '../../store/messages'
 import { Screen } from '../../ui'
-import { ConversationMenu, HistoryPlaceholder, isServiceId, usePeerStation } from '../../ui/messages'
-import { useStationSummary } from '../../ui/stations'
+import { ConversationMenu, HistoryPlaceholder, usePeerStation } from '../../ui/messages'
 
 export function ConversationScreen({ navigation, route }) {
   const peer = normalizeStationId(route.params.peer)
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const areMessagesLoaded = useSelector(selectAreMessagesLoaded)
-  const hasPosition = usePeerStation(peer)?.lat != null
-  const stationSummary = useStationSummary(peer)
+  const station = usePeerStation(peer)
+  const hasPosition = station?.lat != null
+  const subtitle = usePeerSubtitle(peer, station)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
   function openMenu() {
@@ -33,11 +34,7 @@ export function ConversationScreen({ navigation, route }) {
   const menuAction = { icon: 'dots-vertical', label: t('common.moreActions'), onPress: openMenu }
 
   return (
-    <Screen
-      stationId={peer}
-      subtitle={isServiceId(peer) ? t(`messages.services.${peer}`) : stationSummary}
-      actions={hasPosition ? [mapAction, menuAction] : [menuAction]}
-    >
+    <Screen stationId={peer} subtitle={subtitle} actions={hasPosition ? [mapAction, menuAction] : [menuAction]}>
       {areMessagesLoaded ? <Conversation key={peer} peer={peer} /> : <HistoryPlaceholder />}
       <ConversationMenu
         peer={peer}

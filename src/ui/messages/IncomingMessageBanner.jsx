@@ -47,7 +47,7 @@ export function IncomingMessageBanner() {
   return (
     <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={[styles.container, { top, left, right }]}>
       <View style={styles.card}>
-        <Touchable style={styles.content} onPress={handlePress}>
+        <Touchable aria-label={getSpokenText(banner)} style={styles.content} onPress={handlePress}>
           <Icon name="message-text" color="primary" />
           <View style={styles.texts}>
             <Text variant="bodyStrong" numberOfLines={1}>
@@ -72,8 +72,6 @@ const createStyles = ({ colors, space, sizes, floatingShadow }) => ({
     width: '100%',
     maxWidth: space * 60,
     paddingRight: space / 2,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
     borderRadius: sizes.cardRadius,
     backgroundColor: colors.surface,
     boxShadow: floatingShadow

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { closeNotificationOffer, selectNeedsNotificationOffer } from '../../store/messages'
 import { useStyles } from '../../styles'
-import { Button } from '../Button'
+import { DismissibleBanner } from '../DismissibleBanner'
 import { usePermission } from '../hooks/usePermission'
-import { Icon } from '../Icon'
-import { Text } from '../Text'
 
 /** Explains the notification permission before the system asks for it. Either button closes it permanently. */
 export function NotificationOffer() {
@@ -24,32 +21,18 @@ export function NotificationOffer() {
   }
 
   return (
-    <View style={styles.offer}>
-      <View style={styles.reason}>
-        <Icon name="bell-outline" color="primary" />
-        <Text variant="secondary" style={styles.text}>
-          {t('messages.alerts.offer')}
-        </Text>
-      </View>
-      <View style={styles.buttons}>
-        <Button variant="text" label={t('common.notNow')} onPress={() => dispatch(closeNotificationOffer())} />
-        <Button variant="text" label={action.label} onPress={handleAccept} />
-      </View>
-    </View>
+    <DismissibleBanner
+      icon="bell-outline"
+      tone="neutral"
+      message={t('messages.alerts.offer')}
+      action={{ label: action.label, onPress: handleAccept }}
+      dismissLabel={t('common.notNow')}
+      onDismiss={() => dispatch(closeNotificationOffer())}
+      style={styles.offer}
+    />
   )
 }
 
-const createStyles = ({ colors, space, sizes }) => ({
-  offer: {
-    marginHorizontal: sizes.margin,
-    marginVertical: space,
-    paddingTop: space * 1.5,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    borderRadius: sizes.cardRadius,
-    backgroundColor: colors.surface
-  },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: space * 1.5, paddingHorizontal: sizes.margin },
-  text: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' }
+const createStyles = ({ space, sizes }) => ({
+  offer: { margin: sizes.margin, marginBottom: space }
 })

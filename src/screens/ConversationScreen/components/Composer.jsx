@@ -10,7 +10,7 @@ import { selectDraft, sendDraft, setDraft } from '../../../store/messages'
 import { selectTransmitAvailability } from '../../../store/outbox'
 import { selectOwnStationId } from '../../../store/profile'
 import { useStyles } from '../../../styles'
-import { Banner, IconButton, Text } from '../../../ui'
+import { Banner, Icon, IconButton, Text } from '../../../ui'
 import { isServiceId } from '../../../ui/messages'
 
 function selectPeerErrorKey(state, peer) {
@@ -41,13 +41,16 @@ export function Composer({ peer }) {
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.reasons}>
         <View aria-live="polite">
           {hasInvalidText && (
-            <Text variant="secondary" color="error" style={styles.errorText}>
-              {t(textErrorKey)}
-            </Text>
+            <View style={styles.error}>
+              <Icon name="alert-circle" size={16} color="error" />
+              <Text variant="caption" color="error" style={styles.errorText}>
+                {t(textErrorKey)}
+              </Text>
+            </View>
           )}
         </View>
         {peerErrorKey ? (
-          <Banner icon="broadcast-off" tone="warning" message={t(peerErrorKey)} style={styles.banner} />
+          <Banner icon="access-point-off" tone="warning" message={t(peerErrorKey)} style={styles.banner} />
         ) : (
           <TransmitBanner style={styles.banner} />
         )}
@@ -86,7 +89,8 @@ const createStyles = ({ colors, space }) => ({
   // With a large font or an open keyboard, the reasons scroll instead of displacing the field.
   reasons: { flexGrow: 0, maxHeight: space * 17 },
   banner: { marginBottom: space, paddingVertical: space },
-  errorText: { marginBottom: space, paddingHorizontal: space * 2 },
+  error: { flexDirection: 'row', gap: space / 2, marginBottom: space, paddingLeft: space * 2 },
+  errorText: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: space },
   sendButton: { backgroundColor: colors.primary },
   disabledSendButton: { backgroundColor: colors.surfaceDisabled }

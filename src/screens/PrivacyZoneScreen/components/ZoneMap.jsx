@@ -16,8 +16,9 @@ export function ZoneMap({ zone, onCenterChange }) {
   const { t } = useTranslation()
   const userPosition = useSelector(selectUserPosition)
   const [recenterCount, setRecenterCount] = useState(0)
+  const [mapHeight, setMapHeight] = useState(0)
   // A tap moves the circle but not the camera. A new key frames the zone again.
-  const cameraKey = `${zone?.radiusM}:${recenterCount}`
+  const cameraKey = `${zone?.radiusM}:${recenterCount}:${mapHeight}`
 
   function handleMapPress({ geometry }) {
     const [lon, lat] = geometry.coordinates
@@ -30,7 +31,7 @@ export function ZoneMap({ zone, onCenterChange }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
       <BaseMap onPress={handleMapPress}>
         <ZoneCamera key={cameraKey} zone={zone} />
         <ZoneLayer zone={zone} />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { BleScanResults } from './BleScanResults'
-import { EmptyState, usePermission } from '../../../ui'
+import { ScanStatusCard } from './ScanStatusCard'
+import { usePermission } from '../../../ui'
 
 export function BlePicker() {
   const { t } = useTranslation()
@@ -10,8 +11,8 @@ export function BlePicker() {
   if (isGranted) return <BleScanResults />
   if (status === 'unavailable') {
     return (
-      <EmptyState
-        isInline
+      <ScanStatusCard
+        tone="inactive"
         icon="bluetooth-off"
         title={t('radio.scan.failedTitle')}
         description={t('radio.errors.bluetoothUnsupported')}
@@ -19,8 +20,8 @@ export function BlePicker() {
     )
   }
   return (
-    <EmptyState
-      isInline
+    <ScanStatusCard
+      tone="info"
       icon="bluetooth"
       title={t('radio.scan.permissionTitle')}
       description={t('radio.errors.permissionDenied')}

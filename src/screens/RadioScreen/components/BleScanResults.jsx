@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
 import { useStyles, useTheme } from '../../../styles'
-import { Button, EmptyState, ListRow, SkeletonList } from '../../../ui'
+import { Button, ListRow, SkeletonList } from '../../../ui'
 import { useBleScan } from '../useBleScan'
 import { BleDeviceRow } from './BleDeviceRow'
+import { ScanStatusCard } from './ScanStatusCard'
 
 export function BleScanResults() {
   const styles = useStyles(createStyles)
@@ -15,8 +16,8 @@ export function BleScanResults() {
 
   if (errorCode) {
     return (
-      <EmptyState
-        isInline
+      <ScanStatusCard
+        tone="error"
         icon="bluetooth-off"
         title={t('radio.scan.failedTitle')}
         description={t(`radio.errors.${errorCode}`)}
@@ -26,8 +27,8 @@ export function BleScanResults() {
   }
   if (!isScanning && devices.length === 0) {
     return (
-      <EmptyState
-        isInline
+      <ScanStatusCard
+        tone="inactive"
         icon="radio-handheld"
         title={t('radio.scan.emptyTitle')}
         description={t('radio.scan.emptyDescription')}

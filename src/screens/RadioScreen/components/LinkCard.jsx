@@ -8,8 +8,7 @@ import { PacketCounters } from './PacketCounters'
 import { ReconnectCountdown } from './ReconnectCountdown'
 import { selectTncLink } from '../../../store/tnc'
 import { useStyles } from '../../../styles'
-import { Card, Chip } from '../../../ui'
-import { StatusHeading } from '../../../ui/StatusHeading'
+import { Card, Chip, StatusHeading } from '../../../ui'
 import { describeTnc } from '../describeTnc'
 
 const CHIP_PROPS_BY_STATUS = {

@@ -16,20 +16,20 @@ export function TncPicker({ savedConfig }) {
   const [kind, setKind] = useState(savedConfig?.kind ?? 'ble')
   return (
     <>
-      <Section title={t('radio.picker.title')} isPadded>
-        {!savedConfig && (
-          <Text variant="secondary" color="onSurfaceVariant" style={styles.spacedBelow}>
+      {!savedConfig && (
+        <Section title={t('radio.picker.title')} isPadded>
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.introduction}>
             {t('radio.picker.introduction')}
           </Text>
-        )}
-        <SegmentedControl
-          label={t('radio.picker.kind')}
-          options={TNC_KINDS.map(value => ({ value, label: t(`radio.picker.kinds.${value}`) }))}
-          value={kind}
-          onChange={setKind}
-          style={styles.spacedBelow}
-        />
-      </Section>
+        </Section>
+      )}
+      <SegmentedControl
+        label={t('radio.picker.kind')}
+        options={TNC_KINDS.map(value => ({ value, label: t(`radio.picker.kinds.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+        style={styles.control}
+      />
       {kind === 'ble' && <BlePicker />}
       {/* The form stays mounted, so that it keeps its text. */}
       <View style={kind !== 'tcp' && styles.hidden}>
@@ -39,7 +39,8 @@ export function TncPicker({ savedConfig }) {
   )
 }
 
-const createStyles = ({ space }) => ({
-  spacedBelow: { marginBottom: space },
+const createStyles = ({ space, sizes }) => ({
+  introduction: { marginBottom: space },
+  control: { marginHorizontal: sizes.margin, marginVertical: space },
   hidden: { display: 'none' }
 })

@@ -47,6 +47,7 @@ export function OverlayPicker({ symbol, onPick }) {
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
         contentContainerStyle={styles.options}
       >
         {SYMBOL_TABLES.map(renderOption)}
@@ -57,6 +58,7 @@ export function OverlayPicker({ symbol, onPick }) {
 
 const createStyles = ({ colors, space, sizes }) => ({
   picker: { flexDirection: 'row', alignItems: 'center', gap: space * 1.5, marginRight: -sizes.margin },
+  scrollView: { flex: 1 },
   options: { gap: space / 2, paddingRight: sizes.margin },
   option: {
     alignItems: 'center',

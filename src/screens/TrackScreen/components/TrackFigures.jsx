@@ -11,11 +11,11 @@ export function TrackFigures({ track: { startedAt, endedAt, durationMs, statisti
   return (
     <MeasurementGrid>
       <TrackFigure label={t('tracks.figures.distance')} quantity="distanceM" value={statistics.distanceM} />
-      <Measurement label={t('tracks.figures.duration')} value={formatElapsedTime(durationMs)} />
       <TrackFigure label={t('tracks.figures.averageSpeed')} quantity="speedKmh" value={averageSpeedKmh} />
+      <TrackFigure label={t('tracks.figures.maxSpeed')} quantity="speedKmh" value={statistics.maxSpeedKmh} />
       <Measurement label={t('tracks.figures.startTime')} value={formatTime(startedAt)} />
       <Measurement label={t('tracks.figures.endTime')} value={formatTime(endedAt)} />
-      <TrackFigure label={t('tracks.figures.maxSpeed')} quantity="speedKmh" value={statistics.maxSpeedKmh} />
+      <Measurement label={t('tracks.figures.duration')} value={formatElapsedTime(durationMs)} />
     </MeasurementGrid>
   )
 }

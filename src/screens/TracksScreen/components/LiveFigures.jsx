@@ -21,8 +21,8 @@ export function LiveFigures({ track }) {
   return (
     <MeasurementGrid>
       <TrackFigure label={t('tracks.figures.distance')} quantity="distanceM" value={track.statistics.distanceM} />
-      <Measurement label={t('tracks.figures.duration')} value={formatElapsedTime(durationMs)} />
       <TrackFigure label={t('tracks.figures.speed')} quantity="speedKmh" value={fix.speedKmh} />
+      <Measurement label={t('tracks.figures.duration')} value={formatElapsedTime(durationMs)} />
       <TrackFigure label={t('tracks.figures.altitude')} quantity="altitudeM" value={fix.altitudeM} />
       <TrackFigure label={t('tracks.figures.ascent')} quantity="altitudeM" value={track.statistics.ascentM} />
       <TrackFigure label={t('tracks.figures.accuracy')} quantity="distanceM" value={fix.accuracyM} />

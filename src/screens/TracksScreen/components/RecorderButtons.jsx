@@ -12,6 +12,7 @@ export function RecorderButtons({ track }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const [isFinishing, setIsFinishing] = useState(false)
+  const isPaused = track.state === 'paused'
 
   function handleSave(name) {
     dispatch(stopRecording(name))
@@ -21,7 +22,7 @@ export function RecorderButtons({ track }) {
   return (
     <>
       <ButtonRow>
-        {track.state === 'paused' ? (
+        {isPaused ? (
           <Button
             variant="transmit"
             icon="play"
@@ -31,7 +32,12 @@ export function RecorderButtons({ track }) {
         ) : (
           <Button variant="tonal" icon="pause" label={t('tracks.pause')} onPress={() => dispatch(pauseRecording())} />
         )}
-        <Button icon="stop" label={t('tracks.stop')} onPress={() => setIsFinishing(true)} />
+        <Button
+          variant={isPaused ? 'tonal' : 'primary'}
+          icon="stop"
+          label={t('tracks.stop')}
+          onPress={() => setIsFinishing(true)}
+        />
       </ButtonRow>
       <TrackNameDialog
         isVisible={isFinishing}

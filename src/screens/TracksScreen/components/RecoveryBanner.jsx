@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { dismissRecovery } from '../../../store/tracks'
-import { Banner, useFormatters } from '../../../ui'
+import { DismissibleBanner, useFormatters } from '../../../ui'
 
 export function RecoveryBanner({ isPaused, interruptedAt }) {
   const { t } = useTranslation()
@@ -10,11 +10,12 @@ export function RecoveryBanner({ isPaused, interruptedAt }) {
   const { formatTime } = useFormatters()
   const messageKey = isPaused ? 'tracks.recovery.paused' : 'tracks.recovery.resumed'
   return (
-    <Banner
+    <DismissibleBanner
       icon="backup-restore"
       tone="success"
       message={t(messageKey, { time: formatTime(interruptedAt) })}
-      action={{ label: t('tracks.recovery.dismiss'), onPress: () => dispatch(dismissRecovery()) }}
+      dismissLabel={t('tracks.recovery.dismiss')}
+      onDismiss={() => dispatch(dismissRecovery())}
     />
   )
 }

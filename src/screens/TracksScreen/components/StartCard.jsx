@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../../styles'
-import { Button, Card } from '../../../ui'
-import { StatusHeading } from '../../../ui/StatusHeading'
+import { StatusCard } from '../../../ui'
 import { useGpsStatus } from '../useGpsStatus'
 import { useStartAction } from '../useStartAction'
 
@@ -12,16 +11,14 @@ export function StartCard() {
   const { status, icon, tone } = useGpsStatus()
   const startAction = useStartAction()
   return (
-    <Card style={styles.card}>
-      <StatusHeading
-        aria-live="polite"
-        icon={icon}
-        tone={tone}
-        title={t(`tracks.gps.${status}.title`)}
-        description={t(`tracks.gps.${status}.description`)}
-      />
-      <Button {...startAction} />
-    </Card>
+    <StatusCard
+      icon={icon}
+      tone={tone}
+      title={t(`tracks.gps.${status}.title`)}
+      description={t(`tracks.gps.${status}.description`)}
+      action={startAction}
+      style={styles.card}
+    />
   )
 }
 
