@@ -5,20 +5,18 @@ import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Conversation } from './components/Conversation'
-import { usePeerSubtitle } from './usePeerSubtitle'
 import { showStationOnMap } from '../../store/map'
 import { selectAreMessagesLoaded } from '../../store/messages'
 import { Screen } from '../../ui'
-import { ConversationMenu, HistoryPlaceholder, usePeerStation } from '../../ui/messages'
+import { ConversationMenu, HistoryPlaceholder, usePeerDescription, usePeerStation } from '../../ui/messages'
 
 export function ConversationScreen({ navigation, route }) {
   const peer = normalizeStationId(route.params.peer)
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const areMessagesLoaded = useSelector(selectAreMessagesLoaded)
-  const station = usePeerStation(peer)
-  const hasPosition = station?.lat != null
-  const subtitle = usePeerSubtitle(peer, station)
+  const hasPosition = usePeerStation(peer)?.lat != null
+  const subtitle = usePeerDescription(peer)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
   function openMenu() {

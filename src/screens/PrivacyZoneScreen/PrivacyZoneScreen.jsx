@@ -58,9 +58,9 @@ export function PrivacyZoneScreen({ route }) {
   )
 }
 
-const createStyles = () => ({
+const createStyles = ({ sizes }) => ({
   row: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   sidePanel: { width: '45%' },
-  bottomPanel: { maxHeight: '52%' }
+  bottomPanel: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth, maxHeight: '52%' }
 })

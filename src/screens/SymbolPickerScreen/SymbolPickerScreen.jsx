@@ -18,27 +18,36 @@ export function SymbolPickerScreen({ navigation, route }) {
   const [query, setQuery] = useState('')
   const [pickedSymbol, setPickedSymbol] = useState(route.params)
   const symbols = useMemo(() => searchSymbols(query, t), [query, t])
+  const searchField = (
+    <TextField
+      label={t('symbolPicker.search')}
+      value={query}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      style={styles.search}
+      onChangeText={setQuery}
+    />
+  )
+  const emptyState = (
+    <EmptyState
+      isInline
+      icon="magnify"
+      title={t('symbolPicker.noResultsTitle')}
+      description={t('symbolPicker.noResultsDescription')}
+      action={{ variant: 'tonal', label: t('symbolPicker.clearSearch'), onPress: () => setQuery('') }}
+    />
+  )
+
   return (
     <Screen title={t('symbolPicker.title')}>
-      <TextField
-        label={t('symbolPicker.search')}
-        value={query}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.search}
-        onChangeText={setQuery}
+      <SymbolGrid
+        symbols={symbols}
+        pickedSymbol={pickedSymbol}
+        ListHeaderComponent={searchField}
+        ListEmptyComponent={emptyState}
+        onPick={setPickedSymbol}
       />
-      {symbols.length > 0 ? (
-        <SymbolGrid symbols={symbols} pickedSymbol={pickedSymbol} onPick={setPickedSymbol} />
-      ) : (
-        <EmptyState
-          icon="magnify"
-          title={t('symbolPicker.noResultsTitle')}
-          description={t('symbolPicker.noResultsDescription')}
-          action={{ variant: 'tonal', label: t('symbolPicker.clearSearch'), onPress: () => setQuery('') }}
-        />
-      )}
       <ActionFooter>
         {pickedSymbol.symbolTable !== PRIMARY_TABLE && <OverlayPicker symbol={pickedSymbol} onPick={setPickedSymbol} />}
         <SelectedSymbol symbol={pickedSymbol} onConfirm={() => navigation.popTo('Identity', { pickedSymbol })} />
@@ -47,6 +56,6 @@ export function SymbolPickerScreen({ navigation, route }) {
   )
 }
 
-const createStyles = ({ space, sizes }) => ({
-  search: { margin: sizes.margin, marginBottom: space }
+const createStyles = ({ space }) => ({
+  search: { margin: space, marginBottom: space * 2 }
 })

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 
-const MIN_HEIGHT_PT = 160
+const MIN_HEIGHT_PT = 176
 const WINDOW_FRACTION = 0.3
 const ENLARGED_WINDOW_FRACTION = 0.55
 

@@ -1,4 +1,5 @@
 import { useCallback } from 'react'
+import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -27,13 +28,15 @@ export function Conversation({ peer }) {
 
   if (!callsign && !hasMessages) return <CallsignPrompt peer={peer} />
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
-      {hasMessages ? <MessageList messages={messages} /> : <EmptyConversation peer={peer} />}
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <View style={styles.fill}>
+        {hasMessages ? <MessageList messages={messages} /> : <EmptyConversation peer={peer} />}
+      </View>
       <Composer peer={peer} />
     </KeyboardAvoidingView>
   )
 }
 
 const createStyles = () => ({
-  conversation: { flex: 1 }
+  fill: { flex: 1 }
 })

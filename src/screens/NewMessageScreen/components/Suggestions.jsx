@@ -1,10 +1,9 @@
 import { normalizeStationId } from '@widepath/aprs'
 import { useTranslation } from 'react-i18next'
 
+import { PeerRow } from './PeerRow'
 import { spellCallsign } from '../../../tools/spellCallsign'
-import { Callsign, ListRow, Section } from '../../../ui'
-import { PeerAvatar } from '../../../ui/messages'
-import { StationRow } from '../../../ui/stations'
+import { ListRow, Section } from '../../../ui'
 import { useSuggestions } from '../useSuggestions'
 
 /** `onSelect` receives a suggested id; `onSubmit` is called for the typed one. */
@@ -13,16 +12,14 @@ export function Suggestions({ typedText, onSelect, onSubmit }) {
   const query = normalizeStationId(typedText)
   const { recentIds, nearbyIds, serviceIds } = useSuggestions(query)
 
-  const renderPeerRow = (peer, description) => (
-    <ListRow
-      key={peer}
-      leading={<PeerAvatar peer={peer} />}
-      title={<Callsign stationId={peer} />}
-      description={description}
-      trailing={null}
-      onPress={() => onSelect(peer)}
-    />
-  )
+  const renderSection = (title, peers) =>
+    peers.length > 0 && (
+      <Section title={title}>
+        {peers.map(peer => (
+          <PeerRow key={peer} peer={peer} onSelect={onSelect} />
+        ))}
+      </Section>
+    )
 
   return (
     <>
@@ -34,21 +31,9 @@ export function Suggestions({ typedText, onSelect, onSubmit }) {
           onPress={onSubmit}
         />
       )}
-      {recentIds.length > 0 && (
-        <Section title={t('messages.recipient.recent')}>{recentIds.map(id => renderPeerRow(id))}</Section>
-      )}
-      {nearbyIds.length > 0 && (
-        <Section title={t('messages.recipient.nearby')}>
-          {nearbyIds.map(id => (
-            <StationRow key={id} stationId={id} onPress={onSelect} />
-          ))}
-        </Section>
-      )}
-      {serviceIds.length > 0 && (
-        <Section title={t('messages.recipient.services')}>
-          {serviceIds.map(id => renderPeerRow(id, t(`messages.services.${id}`)))}
-        </Section>
-      )}
+      {renderSection(t('messages.recipient.recent'), recentIds)}
+      {renderSection(t('messages.recipient.nearby'), nearbyIds)}
+      {renderSection(t('messages.recipient.services'), serviceIds)}
     </>
   )
 }

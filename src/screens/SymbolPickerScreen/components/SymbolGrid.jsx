@@ -10,7 +10,8 @@ const MIN_COLUMN_COUNT = 2
 
 const getSymbolId = ({ symbolTable, symbolCode }) => symbolTable + symbolCode
 
-export function SymbolGrid({ symbols, pickedSymbol, onPick }) {
+/** Other props go to the FlashList. */
+export function SymbolGrid({ symbols, pickedSymbol, onPick, ...listProps }) {
   const styles = useStyles(createStyles)
   const { sizes } = useTheme()
   const { width, fontScale } = useWindowDimensions()
@@ -27,6 +28,7 @@ export function SymbolGrid({ symbols, pickedSymbol, onPick }) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      {...listProps}
     />
   )
 }

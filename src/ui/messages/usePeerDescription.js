@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next'
 
-import { useFormatters, useServerNow, useUserPosition } from '../../ui'
-import { isServiceId } from '../../ui/messages'
-import { describeRelativePosition, getRelativePosition, joinDetails } from '../../ui/stations'
+import { isServiceId } from './aprsServices'
+import { useFormatters } from '../hooks/useFormatters'
+import { useServerNow } from '../hooks/useNow'
+import { useUserPosition } from '../hooks/useUserPosition'
+import { describeRelativePosition, getRelativePosition, joinDetails, useStation } from '../stations'
 
-/** Returns what a service does, or a line such as "8.9 km SSE · 5 min ago". `station` is null if it is unknown. */
-export function usePeerSubtitle(peer, station) {
+/** Returns what a service does, a line such as "8.9 km SSE · 5 min ago", or null for an unknown station. */
+export function usePeerDescription(peer) {
   const { t } = useTranslation()
   const formatters = useFormatters()
+  const station = useStation(peer)
   const userPosition = useUserPosition()
   const now = useServerNow()
   if (isServiceId(peer)) return t(`messages.services.${peer}`)
