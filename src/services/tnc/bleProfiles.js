@@ -9,9 +9,7 @@ const isWritable = characteristic => characteristic.isWritableWithResponse || ch
 
 /** Returns `{ notifyCharacteristic, writeCharacteristic }` of a device with discovered services, or null. */
 export async function findKissCharacteristics(device) {
-  // On iOS `device.serviceUUIDs` is null except in a scan result.
-  const services = await device.services()
-  const serviceUuid = KISS_SERVICE_UUIDS.find(uuid => services.some(service => service.uuid === uuid))
+  const serviceUuid = KISS_SERVICE_UUIDS.find(uuid => device.serviceUUIDs.includes(uuid))
   if (!serviceUuid) return null
 
   // Some devices swap the two Nordic UART characteristics, so they are selected by property and not by UUID.

@@ -51,8 +51,7 @@ export function installFakeBleManager({ mtu = DEFAULT_MTU, service = BLE_KISS_SE
     rssi: null,
     mtu: DEFAULT_MTU,
     serviceUUIDs: null,
-    discoverAllServicesAndCharacteristics: async () => device,
-    services: async () => [{ uuid: service.uuid }],
+    discoverAllServicesAndCharacteristics: async () => ({ ...device, serviceUUIDs: [service.uuid] }),
     characteristicsForService: async () => service.characteristics.map(createCharacteristic),
     requestMTU: jest.fn(async () => ({ ...device, mtu }))
   }
