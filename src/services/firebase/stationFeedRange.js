@@ -41,34 +41,40 @@ export function subscribeToStationRange(firestore, { geohashPrefix, sinceAt }, {
   }
 
   function splitPart(part) {
-    const splitKey = part.documents[SPLIT_INDEX].get('geohashKey')
+    const splitKey = part.snapshot.docs[SPLIT_INDEX].get('geohashKey')
     openPart(part.startKey, splitKey)
     openPart(splitKey, part.endKey)
     closePart(part)
   }
 
-  function isInAnyPart({ id }) {
-    return [...parts].some(part => part.documents.some(document => document.id === id))
+  // A station is also removed from a part when it moves to another part.
+  function getRemovedStationIds(removedDocuments) {
+    if (removedDocuments.length === 0) return []
+    // `docs` constructs an object for every document, so it is read only after a removal.
+    const currentDocuments = [...parts].flatMap(part => part.snapshot?.docs ?? [])
+    const currentIds = new Set(currentDocuments.map(({ id }) => id))
+    return removedDocuments.filter(({ id }) => !currentIds.has(id)).map(document => document.get('id'))
   }
 
   function handleSnapshot(part, snapshot) {
-    part.documents = snapshot.docs
+    part.snapshot = snapshot
     part.isFromCache = snapshot.metadata.fromCache
     const isFull = snapshot.size === MAX_STATIONS_PER_RANGE
     if (isFull) splitPart(part)
 
     const stations = []
-    const removedIds = []
+    const removedDocuments = []
     for (const { type, doc: document } of snapshot.docChanges()) {
-      if (type !== 'removed') stations.push(deserializeStation(document.data()))
-      // A station is also removed from a part when the limit excludes it, or when it moves to another part.
-      else if (!isFull && !isInAnyPart(document)) removedIds.push(document.get('id'))
+      if (type === 'removed') removedDocuments.push(document)
+      else stations.push(deserializeStation(document.data()))
     }
+    // In a full part, a removal can also mean that the limit excludes the station.
+    const removedIds = isFull ? [] : getRemovedStationIds(removedDocuments)
     onChange({ stations, removedIds, isFromCache: [...parts].some(({ isFromCache }) => isFromCache) })
   }
 
   function openPart(startKey, endKey) {
-    const part = { startKey, endKey, documents: [], isFromCache: true }
+    const part = { startKey, endKey, snapshot: null, isFromCache: true }
     parts.add(part)
     part.unsubscribe = onSnapshot(
       buildRangeQuery(firestore, { startKey, endKey, sinceAt }),
