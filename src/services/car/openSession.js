@@ -1,3 +1,5 @@
+import { createSerialQueue } from '@widepath/domain'
+
 import { createListController } from './createListController'
 import { createNavigationController } from './createNavigationController'
 
@@ -7,18 +9,16 @@ import { createNavigationController } from './createNavigationController'
  */
 export function openSession(autoPlay, mapConfig, { onInsetsChange, onError }) {
   const { AutoPlayModules, HybridAutoPlay, MapTemplate } = autoPlay
+  const enqueueTask = createSerialQueue()
   let mapTemplate = null
   let isOpen = true
-  let lastOperation = Promise.resolve()
   let alertCount = 0
 
   // The native templates are destroyed before JavaScript receives 'didDisconnect', and a call then throws.
   const isReachable = () => isOpen && HybridAutoPlay.isConnected()
 
   function enqueueOperation(operation) {
-    lastOperation = lastOperation
-      .then(() => isReachable() && operation(mapTemplate))
-      .catch(error => isReachable() && onError(error))
+    enqueueTask(() => isReachable() && operation(mapTemplate)).catch(error => isReachable() && onError(error))
   }
 
   const navigationController = createNavigationController(enqueueOperation)

@@ -1,8 +1,6 @@
-import { SECOND_MS } from '@widepath/domain'
+import { createCodedError, SECOND_MS } from '@widepath/domain'
 import { AppState, Platform } from 'react-native'
 import BackgroundActions from 'react-native-background-actions'
-
-import { createDeviceError } from './createDeviceError'
 
 const START_TIMEOUT_MS = 10 * SECOND_MS
 
@@ -27,7 +25,7 @@ function startTask(options) {
   let timeoutTimer
 
   return new Promise((resolve, reject) => {
-    const rejectStart = message => reject(createDeviceError('unavailable', message))
+    const rejectStart = message => reject(createCodedError('unavailable', message))
     timeoutTimer = setTimeout(
       () => rejectStart(`The service did not start in ${START_TIMEOUT_MS} ms`),
       START_TIMEOUT_MS
@@ -48,7 +46,7 @@ async function assertLocationPermission(permissions) {
   const isAndroidBackgroundStart = Platform.OS === 'android' && AppState.currentState !== 'active'
   const name = isAndroidBackgroundStart ? 'backgroundLocation' : 'location'
   const status = await permissions.check(name)
-  if (status !== 'granted') throw createDeviceError('permissionDenied', `Permission ${name} is ${status}`)
+  if (status !== 'granted') throw createCodedError('permissionDenied', `Permission ${name} is ${status}`)
 }
 
 /**

@@ -1,16 +1,15 @@
 import Clipboard from '@react-native-clipboard/clipboard'
+import { createCodedError } from '@widepath/domain'
 import { Linking, Platform } from 'react-native'
 import DeviceInfo from 'react-native-device-info'
 import { getLocales, usesMetricSystem } from 'react-native-localize'
-
-import { createDeviceError } from './createDeviceError'
 
 async function openUrl(url) {
   try {
     await Linking.openURL(url)
   } catch {
     // The native message quotes the URL, which can contain a position that must stay out of crash reports.
-    throw createDeviceError('unavailable', `No installed app opens the URL scheme ${url.split(':')[0]}`)
+    throw createCodedError('unavailable', `No installed app opens the URL scheme ${url.split(':')[0]}`)
   }
 }
 

@@ -1,9 +1,8 @@
-import { SECOND_MS } from '@widepath/domain'
+import { createCodedError, SECOND_MS } from '@widepath/domain'
 import { Platform } from 'react-native'
 import Geolocation, { PositionError } from 'react-native-geolocation-service'
 
 import { buildFix } from './buildFix'
-import { createDeviceError } from './createDeviceError'
 
 const RESTART_DELAY_MS = 5 * SECOND_MS
 
@@ -53,7 +52,7 @@ export function createLocationService() {
     // An iOS watch does, and stopping it in the background would suspend the app.
     if (Platform.OS === 'android') scheduleRestart()
 
-    const error = createDeviceError(
+    const error = createCodedError(
       code === PositionError.PERMISSION_DENIED ? 'permissionDenied' : 'unavailable',
       message
     )

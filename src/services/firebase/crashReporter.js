@@ -1,3 +1,4 @@
+import { createCodedError } from '@widepath/domain'
 import { httpsCallable } from 'firebase/functions'
 
 const ERROR_CODES = {
@@ -13,7 +14,7 @@ export function createCrashReporter(functions) {
     try {
       await storeCrashReport(report)
     } catch (error) {
-      throw Object.assign(new Error(error.message), { code: ERROR_CODES[error.code] ?? 'unavailable' })
+      throw createCodedError(ERROR_CODES[error.code] ?? 'unavailable', error.message)
     }
   }
 

@@ -1,11 +1,11 @@
 import Mapbox from '@rnmapbox/maps'
+import { createCodedError } from '@widepath/domain'
 
 import { ShapeSource } from './ShapeSource'
-import { createDeviceError } from '../device/createDeviceError'
 
 async function initializeMapbox(accessToken) {
   // On Android setTelemetryEnabled constructs a MapView, which crashes the app if no token is set.
-  if (!accessToken) throw createDeviceError('missingToken', 'MAPBOX_ACCESS_TOKEN is not set')
+  if (!accessToken) throw createCodedError('missingToken', 'MAPBOX_ACCESS_TOKEN is not set')
 
   await Mapbox.setAccessToken(accessToken)
   Mapbox.setTelemetryEnabled(false)

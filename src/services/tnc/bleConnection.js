@@ -1,11 +1,10 @@
-import { SECOND_MS } from '@widepath/domain'
+import { createCodedError, SECOND_MS } from '@widepath/domain'
 import { Buffer } from 'buffer'
 import { Platform } from 'react-native'
 
 import { convertBleError } from './bleErrors'
 import { findKissCharacteristics } from './bleProfiles'
 import { watchAdapterState } from './watchAdapterState'
-import { createDeviceError } from '../device/createDeviceError'
 
 const ANDROID_CONNECT_TIMEOUT_MS = 15 * SECOND_MS
 const MAX_MTU_BYTES = 517
@@ -56,12 +55,12 @@ export function openBleConnection({ manager, deviceId, whenPreviousClosed }, { o
     channel = await discoverChannel(await manager.connectToDevice(deviceId, getConnectionOptions()))
     if (isClosed) return
     if (channel) startReceiving()
-    else onClose(createDeviceError('notKissDevice', 'The device has no BLE KISS or Nordic UART service'))
+    else onClose(createCodedError('notKissDevice', 'The device has no BLE KISS or Nordic UART service'))
   }
 
   function startReceiving() {
     subscriptions.push(
-      manager.onDeviceDisconnected(deviceId, () => onClose(createDeviceError('linkLost', 'The device disconnected'))),
+      manager.onDeviceDisconnected(deviceId, () => onClose(createCodedError('linkLost', 'The device disconnected'))),
       channel.notifyCharacteristic.monitor(handleNotification)
     )
     onOpen()

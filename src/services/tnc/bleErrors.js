@@ -1,6 +1,5 @@
+import { createCodedError } from '@widepath/domain'
 import { BleAndroidErrorCode, BleATTErrorCode, BleErrorCode, State } from 'react-native-ble-plx'
-
-import { createDeviceError } from '../device/createDeviceError'
 
 // CBError.peerRemovedPairingInformation, which BleIOSErrorCode does not list.
 const IOS_PAIRING_REMOVED_CODE = 14
@@ -36,11 +35,11 @@ function isPairingError({ errorCode, attErrorCode, androidErrorCode, iosErrorCod
 /** Converts a BleError to an adapter error, with `defaultCode` unless the cause is more specific. */
 export function convertBleError(bleError, defaultCode) {
   const code = isPairingError(bleError) ? 'pairingRequired' : CODE_BY_BLE_ERROR_CODE[bleError.errorCode]
-  return createDeviceError(code ?? defaultCode, bleError.message)
+  return createCodedError(code ?? defaultCode, bleError.message)
 }
 
 /** Returns the error for an adapter state that rules Bluetooth out, or null. */
 export function getAdapterStateError(state) {
   const code = CODE_BY_ADAPTER_STATE[state]
-  return code ? createDeviceError(code, `The Bluetooth adapter state is ${state}`) : null
+  return code ? createCodedError(code, `The Bluetooth adapter state is ${state}`) : null
 }

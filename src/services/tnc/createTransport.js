@@ -1,11 +1,11 @@
-import { createDeviceError } from '../device/createDeviceError'
+import { createCodedError, createSerialQueue } from '@widepath/domain'
 
-const createLinkLostError = () => createDeviceError('linkLost', 'The TNC link is not open')
+const createLinkLostError = () => createCodedError('linkLost', 'The TNC link is not open')
 
 function createLink(openConnection, config, listener) {
   const pendingWriteRejecters = new Set()
+  const enqueueWrite = createSerialQueue()
   let status = 'connecting'
-  let writeQueue = Promise.resolve()
 
   const connection = openConnection(config, {
     onOpen() {
@@ -39,8 +39,7 @@ function createLink(openConnection, config, listener) {
   function write(bytes) {
     return new Promise((resolve, reject) => {
       pendingWriteRejecters.add(reject)
-      writeQueue = writeQueue
-        .then(() => writeIfOpen(bytes))
+      enqueueWrite(() => writeIfOpen(bytes))
         .then(resolve, reject)
         .finally(() => pendingWriteRejecters.delete(reject))
     })

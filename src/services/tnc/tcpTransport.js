@@ -1,8 +1,7 @@
-import { SECOND_MS } from '@widepath/domain'
+import { createCodedError, SECOND_MS } from '@widepath/domain'
 import TcpSocket from 'react-native-tcp-socket'
 
 import { createTransport } from './createTransport'
-import { createDeviceError } from '../device/createDeviceError'
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
 
@@ -33,7 +32,7 @@ function openTcpConnection({ host, port }, { onOpen, onData, onClose }) {
   }
 
   function reportClose(message) {
-    onClose(createDeviceError(hasConnected ? 'linkLost' : getConnectErrorCode(message), message))
+    onClose(createCodedError(hasConnected ? 'linkLost' : getConnectErrorCode(message), message))
   }
 
   socket.on('connect', handleConnect)
@@ -46,7 +45,7 @@ function openTcpConnection({ host, port }, { onOpen, onData, onClose }) {
   function write(bytes) {
     return new Promise((resolve, reject) => {
       socket.write(bytes, undefined, error => {
-        if (error) reject(createDeviceError('linkLost', error.message))
+        if (error) reject(createCodedError('linkLost', error.message))
         else resolve()
       })
     })

@@ -1,3 +1,0 @@
-export function createDeviceError(code, message) {
-  return Object.assign(new Error(message), { code })
-}
