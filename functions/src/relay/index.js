@@ -21,7 +21,7 @@ const RELAY_OPTIONS = {
 }
 const WATCHDOG_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 60 }
 
-/** A function's timeout ends its request but not its code, which would keep its socket and go on retrying. */
+/** A function's timeout ends its request but not its code, which would keep its socket and continue to retry. */
 function createTimeoutSignal({ timeoutSeconds }) {
   return AbortSignal.timeout(timeoutSeconds * SECOND_MS)
 }

@@ -7,8 +7,8 @@ export function isLeaseActive({ validUntilAt = 0 }) {
 }
 
 /**
- * One relay's handle on the lease document. Every commit updates that document on the condition that nobody else has,
- * so a relay that has lost the lease cannot write, whatever its clock says.
+ * One relay's handle on the lease document. Every commit updates that document with its version as a precondition,
+ * so a relay that has lost the lease cannot write, regardless of its clock.
  */
 export function createLease(database, { relayId, leaseDurationMs }) {
   let state
@@ -44,7 +44,7 @@ export function createLease(database, { relayId, leaseDurationMs }) {
     fetchState,
     commitWrites,
     tryAcquire: feedStartedAt => tryUpdate({ ...buildRenewal(), ownerId: relayId, feedStartedAt }),
-    // Unconditional, because a conditional update would keep losing to an owner that commits continuously.
+    // Unconditional, because a conditional update would always conflict with an owner that commits continuously.
     requestHandover: predecessorId => database.updateLease({ handover: { predecessorId, successorId: relayId } }),
     isHandoverRequested: () => state.handover?.predecessorId === state.ownerId,
     transferToSuccessor: duplicateKeys => commitWrites([], { ownerId: state.handover.successorId, duplicateKeys })

@@ -19,7 +19,7 @@ function isMessageLine(line) {
 
 /**
  * Queues lines, and returns them as `{ packet, receivedAt, sequenceNumber }` without duplicates.
- * They are parsed when they leave the queue, since a parsed packet takes several times the memory of its line.
+ * They are parsed when dequeued, since a parsed packet takes several times the memory of its line.
  */
 export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger }) {
   const queue = createPacketQueue(queueCapacity)
@@ -30,7 +30,7 @@ export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger })
     queue.addEntry({ line, receivedAt, sequenceNumber: lineCount++, isMessage: isMessageLine(line) })
   }
 
-  // Duplicates are removed on the way out, because a successor queues packets before it has its predecessor's keys.
+  // Duplicates are removed when dequeued, because a successor queues packets before it has its predecessor's keys.
   function takeEntries(maxCount) {
     const droppedCount = queue.takeDroppedCount()
     if (droppedCount > 0) logger.warn('Packet queue overflowed', { droppedCount, queueCapacity })

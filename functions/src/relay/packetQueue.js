@@ -2,7 +2,7 @@
 const DROP_FRACTION = 0.01
 
 /**
- * Holds entries until they are stored. Those with `isMessage` (messages and acks) leave first and are never dropped.
+ * Entries with `isMessage` (messages and acks) are dequeued first and are never dropped.
  * Beyond `capacity` other entries, the oldest of those are dropped.
  */
 export function createPacketQueue(capacity) {

@@ -9,7 +9,7 @@ export const RELAY_INTERVALS = {
   databaseRetryDelayMs: SECOND_MS,
   // APRS-IS sends a keepalive every 20 s.
   silenceTimeoutMs: MINUTE_MS,
-  // Every commit renews the lease, so the heartbeat renews it when the feed is quiet.
+  // Every commit renews the lease, so the heartbeat renews it when the feed is idle.
   heartbeatIntervalMs: HEARTBEAT_INTERVAL_MS,
   leaseDurationMs: 30 * SECOND_MS,
   // Leaves 5 min of the function's timeout for the handover.

@@ -26,7 +26,7 @@ export function createStationCache(database, cellIndex) {
     for await (const station of database.streamStations(fieldName, sinceAt)) setStation(station)
   }
 
-  /** A station that is not cached can still be stored: it has no position, or has been silent for over 24 h. */
+  /** A station that is not cached can still be stored: it has no position, or no packet in the last 24 h. */
   async function fetchUncachedStations(entries) {
     const stationIds = new Set(entries.flatMap(({ packet }) => getAffectedStationIds(packet)))
     const stations = await database.fetchStations([...stationIds].filter(id => !stationsById.has(id)))

@@ -8,7 +8,7 @@ import { compareNewestFirst } from './packetLog'
 const decodePacket = weakMapMemoize(packet => parsePacket(packet.raw))
 const getPacketKey = weakMapMemoize(packet => getDuplicateKey(decodePacket(packet)))
 
-/** Merges both sources, newest first. A packet that both have is listed once, as the radio heard it. */
+/** Merges both sources, newest first. A packet that both have is listed once, as the RF copy. */
 export function mergePacketSources(serverPackets, rfPackets) {
   if (rfPackets.length === 0) return serverPackets
 

@@ -9,7 +9,7 @@ import { selectPlanLimits } from '../premium'
 
 const NO_PACKETS = []
 
-/** The rules go by the session's claim, which arrives later than the entitlement. Until then the free limit applies. */
+/** The rules check the session's claim, which arrives later than the entitlement. Until then the free limit applies. */
 export function selectHistoryDurationMs(state) {
   const hasPremiumClaim = selectPremiumClaimExpiresAt(state) > getServerNow(state)
   return (hasPremiumClaim ? selectPlanLimits(state) : FREE_PLAN_LIMITS).historyDurationMs

@@ -51,7 +51,7 @@ export const historySlice = createSlice({
       updateLog(state, logKey, log => ({
         ...mergeNewestPackets(log, result),
         loadStatus: 'loaded',
-        // The server answers again, so a failed page can be requested again.
+        // The server is reachable again, so a failed page can be requested again.
         pageStatus: log.pageStatus === 'failed' ? 'idle' : log.pageStatus
       }))
     },

@@ -20,8 +20,8 @@ function scoreCell({ stationCount, lon }) {
   return stationCount / (1 + (wrapDegrees(lon - timeZoneLon) / HALF_WEIGHT_OFFSET_DEG) ** 2)
 }
 
-/** Descends from the world tile to a busy region, one document read for each level, and moves the camera there. */
-function searchBusyRegion({ dispatch, extra: { stationFeed } }) {
+/** Descends from the world tile to a dense region, one document read for each level, and moves the camera there. */
+function searchDenseRegion({ dispatch, extra: { stationFeed } }) {
   let unsubscribe
 
   function searchTile(position, [level, ...remainingLevels]) {
@@ -41,7 +41,7 @@ function searchBusyRegion({ dispatch, extra: { stationFeed } }) {
   return () => unsubscribe()
 }
 
-/** Until the user moves the map, it goes to their position or the first RF station, and meanwhile to a busy region. */
+/** Until the user moves the map, it shows their position or the first RF station, and meanwhile a dense region. */
 export function registerFirstViewListeners(startListening) {
   watchSelector(
     startListening,
@@ -56,6 +56,6 @@ export function registerFirstViewListeners(startListening) {
   })
   subscribeWhile(startListening, {
     selectIsActive: state => selectNeedsFirstView(state) && selectIsFeedActive(state),
-    subscribe: searchBusyRegion
+    subscribe: searchDenseRegion
   })
 }

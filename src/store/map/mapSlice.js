@@ -6,7 +6,7 @@ export const MIN_STATION_ZOOM = 8
 /** Shows a city and its surroundings. */
 export const REGION_ZOOM = 9
 
-// A reopened listener reads every station again, so the listeners outlast a short visit to another screen.
+// A reopened listener reads every station again, so the listeners stay open briefly on other screens.
 const RELEASE_DELAY_MS = 30_000
 
 const WORLD_VIEWPORT = {

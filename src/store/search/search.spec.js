@@ -77,7 +77,7 @@ describe('search', () => {
     expect(getResultIds()).toEqual([])
   })
 
-  it('lists cached stations before the server answers', () => {
+  it('lists cached stations before the server responds', () => {
     cacheStations(['Q2DXY'])
 
     store.dispatch(setSearchQuery('Q2D'))
@@ -117,7 +117,7 @@ describe('search', () => {
     expect(getStatus()).toBe('loaded')
   })
 
-  it('keeps loading when only an earlier query is answered', async () => {
+  it('keeps loading when only an earlier query has a response', async () => {
     services.stationFeed.setResponding(false)
     await submitQuery('Q0')
     store.dispatch(setSearchQuery('Q2'))

@@ -39,7 +39,7 @@ function findOtherSsids(stations, stationId) {
 export const selectSearchQuery = state => state.search.query
 export const selectSearchPrefixes = createSelector([selectSearchQuery], getSearchPrefixes, STABLE_ARRAY_OPTIONS)
 
-/** The server's results join the stations that the phone knows, so one filter serves both. */
+/** The server's results are merged into the station collection, so one filter serves both. */
 export const selectSearchResultIds = createSelector(
   [selectAllStations, selectSearchPrefixes],
   findMatchingIds,

@@ -1,6 +1,6 @@
 import { STATION_EXPIRY_AGE_MS } from '@widepath/domain'
 
-import { removeDepartedStations } from './actions/evictionActions'
+import { removeStaleStations } from './actions/evictionActions'
 import { createBatchQueue } from './createBatchQueue'
 import { parseFeedKey } from './feedKeys'
 import { selectFeedKeys } from './feedSelectors'
@@ -17,7 +17,7 @@ const applyUpdates = updates => dispatch => {
   dispatch(receiveStations(updates.flatMap(update => update.stations)))
 
   const ranges = updates.map(update => update.range).filter(Boolean)
-  if (ranges.length > 0) dispatch(removeDepartedStations(ranges))
+  if (ranges.length > 0) dispatch(removeStaleStations(ranges))
 
   const statusEntries = updates.filter(update => update.loadStatus).map(update => [update.feedKey, update.loadStatus])
   if (statusEntries.length > 0) dispatch(updateLoadStatuses(statusEntries))

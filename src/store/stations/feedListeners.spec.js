@@ -102,7 +102,7 @@ describe('nearby stations', () => {
     expect(selectNearbyStationIds(store.getState())).toEqual([])
   })
 
-  it('survive the empty cached snapshot of an offline listener', async () => {
+  it('remain after the empty cached snapshot of an offline listener', async () => {
     const { store, services } = await createLocatedStore()
     store.dispatch(receiveStations([buildStation({ id: 'Q2DEF' })]))
     setConnected(services, false)
@@ -205,7 +205,7 @@ describe('a failed station listener', () => {
 })
 
 describe('eviction', () => {
-  it('bounds the store and spares followed and live stations', async () => {
+  it('bounds the store and retains followed and live stations', async () => {
     const { store } = await openNearby([{ id: 'Q2LIVE' }])
     store.dispatch(addFollow('Q0'))
     const stations = Array.from({ length: 6100 }, (_value, index) => buildStation({ id: `Q${index}`, ...FAR_POSITION }))

@@ -40,7 +40,7 @@ export const selectFeedKeys = createSelector(
     isActive ? [...prefixes.map(formatRangeKey), ...Array.from(stationIds, formatStationKey)] : []
 )
 
-/** 'loading', 'loaded' or 'failed'. Offline, a listener that the server has not answered counts as failed. */
+/** 'loading', 'loaded' or 'failed'. Offline, a listener without a result from the server counts as failed. */
 function selectLoadStatus(state, feedKeys) {
   const loadStatuses = feedKeys.map(feedKey => selectFeed(state).loadStatusByKey[feedKey])
   if (loadStatuses.length > 0 && loadStatuses.every(loadStatus => loadStatus === 'loaded')) return 'loaded'

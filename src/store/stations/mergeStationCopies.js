@@ -25,13 +25,13 @@ function copyReport(timeField, source, target) {
   for (const field of [timeField, ...FIELDS_BY_REPORT_TIME[timeField]]) target[field] = source[field]
 }
 
-// An iGate can deliver a position after the radio has already heard the next one.
+// An iGate can deliver a position after the radio has already received the next one.
 function hasSupersededPosition(older, newer) {
   const latestEntry = newer.recentPositions.at(-1)
   return latestEntry !== undefined && isDelayedPosition(older.recentPositions, latestEntry)
 }
 
-// The radio and the server each miss packets that the other one hears, so each report is compared separately.
+// The radio and the server each miss packets that the other one receives, so each report is compared separately.
 function mergeReports(older, newer) {
   const merged = {
     ...newer,

@@ -113,7 +113,7 @@ describe('the server copy of an RF station', () => {
     expect(getStation().source).toBe('rf')
   })
 
-  it('takes over once the radio no longer hears the station', async () => {
+  it('has source internet once the radio no longer receives the station', async () => {
     const { store, getStation, receiveInternetLine } = await openStation()
     receiveRfLine(store, POSITION_A)
     await jest.advanceTimersByTimeAsync(MINUTE_MS)

@@ -8,7 +8,7 @@ export function isStationOnMap(station, now) {
   return isPlottable(station) && !isStationExpired(station, now)
 }
 
-/** Returns whether the station is drawn greyed: it has been silent for long, or its only source is unreachable. */
+/** Returns whether the station is drawn greyed: its last packet is old, or its only source is unreachable. */
 export function isStationMuted(station, { now, isOffline }) {
   return now - station.lastHeardAt > STATION_FADE_AGE_MS || (isOffline && station.source !== 'rf')
 }

@@ -9,19 +9,19 @@ const MAX_STATION_COUNT = 6000
 
 const getGeohash = station => (station.lat === null ? '' : getGeohashPrefix(station))
 
-function hasDeparted(station, ranges) {
+function isMissingFromRanges(station, ranges) {
   if (ranges.some(range => range.stationIds.has(station.id))) return false
   const geohash = getGeohash(station)
   return ranges.some(range => geohash.startsWith(range.geohashPrefix) && station.lastHeardAt >= range.sinceAt)
 }
 
 /** Removes each station whose stored position is in one of `ranges` although the server no longer lists it there. */
-export const removeDepartedStations = ranges => (dispatch, getState) => {
+export const removeStaleStations = ranges => (dispatch, getState) => {
   const retainedIds = selectRetainedIds(getState())
-  const departedStations = selectPlottedStations(getState()).filter(
-    station => !station.rfHeardAt && !retainedIds.has(station.id) && hasDeparted(station, ranges)
+  const staleStations = selectPlottedStations(getState()).filter(
+    station => !station.rfHeardAt && !retainedIds.has(station.id) && isMissingFromRanges(station, ranges)
   )
-  dispatch(removeStations(departedStations.map(station => station.id)))
+  dispatch(removeStations(staleStations.map(station => station.id)))
 }
 
 /** Above MAX_STATION_COUNT, removes the earliest loaded stations that neither a listener nor the radio keeps current. */
