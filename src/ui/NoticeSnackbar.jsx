@@ -6,21 +6,27 @@ import { Portal, Snackbar } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissNotice, selectNotice } from '../store/notices'
+import { spellCallsign } from '../tools/spellCallsign'
 
 const NOTICE_DURATION_MS = 5000
 const NOTICE_WITH_BUTTON_DURATION_MS = 9000
 const TAB_BAR_CLEARANCE = 68
+
+function formatAnnouncement({ messageKey, values }, t) {
+  const stationId = values?.stationId && spellCallsign(values.stationId)
+  return t(messageKey, { ...values, stationId })
+}
 
 export function NoticeSnackbar() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const notice = useSelector(selectNotice)
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
-  const message = notice && t(notice.messageKey, notice.values)
+  const announcement = notice && formatAnnouncement(notice, t)
 
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement)
+  }, [announcement])
 
   if (!notice) return null
   const { id, button } = notice
@@ -33,7 +39,7 @@ export function NoticeSnackbar() {
         onDismiss={() => dispatch(dismissNotice(id))}
         wrapperStyle={{ bottom: keyboardHeight + TAB_BAR_CLEARANCE }}
       >
-        {message}
+        {t(notice.messageKey, notice.values)}
       </Snackbar>
     </Portal>
   )

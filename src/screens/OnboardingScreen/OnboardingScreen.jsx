@@ -65,6 +65,6 @@ const createStyles = ({ colors, space }) => ({
   skipButton: { marginLeft: 'auto' },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: space * 60 },
   row: { flex: 1, flexDirection: 'row' },
-  sideFooter: { justifyContent: 'flex-end', width: '40%' },
+  sideFooter: { justifyContent: 'center', width: '40%' },
   footer: { gap: space, paddingHorizontal: space * 3, paddingBottom: space * 2 }
 })

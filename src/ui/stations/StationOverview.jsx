@@ -71,5 +71,5 @@ export function StationOverview({ stationId }) {
 
 const createStyles = ({ space, sizes }) => ({
   overview: { gap: space * 2, paddingHorizontal: sizes.margin, paddingBottom: sizes.margin },
-  followButton: { marginRight: -space }
+  followButton: { marginLeft: -space * 1.5, marginRight: -space }
 })

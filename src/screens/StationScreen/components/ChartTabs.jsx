@@ -35,14 +35,14 @@ export function ChartTabs({ options, value, onChange }) {
 }
 
 const createStyles = ({ colors, space, sizes }) => ({
-  tabs: { flexGrow: 1, gap: space / 2 },
+  tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: space / 2,
+    paddingHorizontal: space * 0.625,
     paddingBottom: 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant

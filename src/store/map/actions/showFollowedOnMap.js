@@ -5,7 +5,7 @@ import { isStationOnMap, selectAgeReferenceAt, selectStationById } from '../../s
 import { clearSelection, requestCamera, setMapFilter, unlockCamera } from '../mapSlice'
 
 // Keeps the outermost symbols and their labels clear of the map's edges and buttons.
-const MARGIN_FRACTION = 0.25
+const MARGIN_FRACTION = 0.375
 // About 1 km. Bounds without an extent would select the highest zoom.
 const MIN_MARGIN_DEG = 0.01
 
