@@ -25,7 +25,8 @@ export function BeaconSplitButton({ isBusy, onSend, onOpenStatus }) {
   const { caption } = useActivityText()
   const isBlocked = useSelector(selectBeaconStatus).activity === 'blocked'
   const hasWarning = useSelector(selectHasWarning)
-  const color = isBlocked ? 'onSurfaceDisabled' : 'onTertiary'
+  // The caption of a blocked button gives the reason, so it needs more contrast than disabled text has.
+  const color = isBlocked ? 'onSurfaceVariant' : 'onTertiary'
   return (
     <View style={[styles.container, isBlocked && styles.blockedContainer]}>
       <Touchable

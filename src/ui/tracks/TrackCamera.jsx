@@ -5,18 +5,25 @@ import { useIsMotionReduced } from '../hooks/useIsMotionReduced'
 import { useServices } from '../ServicesContext'
 
 // About 100 m. Bounds without an extent would select the highest zoom.
-const MARGIN_DEG = 0.001
-// Keeps the line clear of the controls above it and the attribution below it.
-const PADDING = { paddingTop: 56, paddingRight: 64, paddingBottom: 32, paddingLeft: 64 }
+const MIN_MARGIN_DEG = 0.001
+// These keep the line clear of the controls. Camera padding cannot: native Mapbox applies it twice on a second fit.
+const MARGIN_FRACTIONS = { north: 0.4, south: 0.2, side: 0.25 }
 const ANIMATION_DURATION_MS = 400
 
 function buildCameraStop(positions) {
-  const { ne, sw } = getPathCorners(positions)
-  const bounds = {
-    ne: [ne[0] + MARGIN_DEG, Math.min(ne[1] + MARGIN_DEG, 90)],
-    sw: [sw[0] - MARGIN_DEG, Math.max(sw[1] - MARGIN_DEG, -90)]
+  const {
+    ne: [east, north],
+    sw: [west, south]
+  } = getPathCorners(positions)
+  const sideMarginDeg = MIN_MARGIN_DEG + (east - west) * MARGIN_FRACTIONS.side
+  const northMarginDeg = MIN_MARGIN_DEG + (north - south) * MARGIN_FRACTIONS.north
+  const southMarginDeg = MIN_MARGIN_DEG + (north - south) * MARGIN_FRACTIONS.south
+  return {
+    bounds: {
+      ne: [east + sideMarginDeg, Math.min(north + northMarginDeg, 90)],
+      sw: [west - sideMarginDeg, Math.max(south - southMarginDeg, -90)]
+    }
   }
-  return { bounds, padding: PADDING }
 }
 
 /** Keeps the memoized `positions`, at least one, in view while `isFitted`. A new `mapLayout` fits them again. */
