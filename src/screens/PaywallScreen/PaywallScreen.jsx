@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { selectHasSubscription, selectIsPremium } from '../../store/premium'
 import { useStyles } from '../../styles'
-import { Screen, ScrollContent, Text } from '../../ui'
+import { Screen, ScrollContent, Text, useSizeClass } from '../../ui'
 import { Offer } from './components/Offer'
 import { PlanComparison } from './components/PlanComparison'
 import { Subscription } from './components/Subscription'
@@ -14,6 +14,7 @@ import { useCloseOnUpgrade } from './useCloseOnUpgrade'
 export function PaywallScreen({ route }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
+  const { isNarrow } = useSizeClass()
   const isPremium = useSelector(selectIsPremium)
   const hasSubscription = useSelector(selectHasSubscription)
   const reason = route.params?.reason ?? 'general'
@@ -24,10 +25,12 @@ export function PaywallScreen({ route }) {
     <Screen title={t('premium.title')}>
       <ScrollContent isPadded>
         <View style={styles.introduction}>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant={isNarrow ? 'title' : 'headline'}>
             {t(`${introductionKey}.headline`)}
           </Text>
-          <Text color="onSurfaceVariant">{t(`${introductionKey}.description`, FREE_PLAN_LIMITS)}</Text>
+          <Text variant={isNarrow ? 'secondary' : 'body'} color="onSurfaceVariant">
+            {t(`${introductionKey}.description`, FREE_PLAN_LIMITS)}
+          </Text>
         </View>
         <PlanComparison />
         {hasSubscription ? <Subscription /> : <Offer />}

@@ -21,18 +21,19 @@ export function BeaconSheet({ isVisible, onDismiss }) {
   return (
     <MenuSheet title={t('beacon.title')} isVisible={isVisible} onDismiss={onDismiss}>
       <View style={styles.content}>
-        <BeaconStatus />
-        <ButtonRow>
-          {isAutoBeaconOn && (
-            <Button icon="stop" label={t('beacon.stopAuto')} onPress={() => dispatch(setAutoBeacon(false))} />
-          )}
-          <Button variant="tonal" label={t('beacon.openProfile')} onPress={openProfile} />
-        </ButtonRow>
+        <BeaconStatus>
+          <ButtonRow>
+            {isAutoBeaconOn && (
+              <Button icon="stop" label={t('beacon.stopAuto')} onPress={() => dispatch(setAutoBeacon(false))} />
+            )}
+            <Button variant="tonal" label={t('beacon.openProfile')} onPress={openProfile} />
+          </ButtonRow>
+        </BeaconStatus>
       </View>
     </MenuSheet>
   )
 }
 
 const createStyles = ({ space, sizes }) => ({
-  content: { gap: space * 2, padding: sizes.margin, paddingTop: space }
+  content: { gap: space * 1.5, padding: sizes.margin, paddingTop: space }
 })

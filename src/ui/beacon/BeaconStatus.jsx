@@ -8,6 +8,7 @@ import { useNow } from '../hooks/useNow'
 import { StatusHeading } from '../StatusHeading'
 import { Text } from '../Text'
 import { BeaconWarnings } from './BeaconWarnings'
+import { RemedyButton } from './RemedyButton'
 import { useActivityText } from './useActivityText'
 
 const APPEARANCE_BY_ACTIVITY = {
@@ -22,8 +23,8 @@ const APPEARANCE_BY_ACTIVITY = {
   scheduled: { icon: 'access-point', tone: 'warning' }
 }
 
-/** What beaconing is doing, what it sent last, and whatever needs the user's attention. */
-export function BeaconStatus() {
+/** The current activity and the last beacon. `children` are buttons, which warnings must not displace. */
+export function BeaconStatus({ children }) {
   const { t } = useTranslation()
   const { formatShortRelativeTime } = useFormatters()
   const now = useNow()
@@ -45,6 +46,8 @@ export function BeaconStatus() {
           </Text>
         )}
       </StatusHeading>
+      <RemedyButton />
+      {children}
       <BeaconWarnings />
     </>
   )

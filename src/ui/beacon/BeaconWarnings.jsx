@@ -4,22 +4,18 @@ import { useSelector } from 'react-redux'
 import { selectBeaconStatus } from '../../store/beacon'
 import { selectTransmitAvailability } from '../../store/outbox'
 import { Banner } from '../Banner'
-import { Button } from '../Button'
 import { usePermission } from '../hooks/usePermission'
 import { useRemedyAction } from '../transmit'
 
 export function BeaconWarnings() {
   const { t } = useTranslation()
-  const { blockReason, lastSentBeacon, failureReason, backgroundIssue } = useSelector(selectBeaconStatus)
+  const { lastSentBeacon, failureReason, backgroundIssue } = useSelector(selectBeaconStatus)
   const { onlyPath } = useSelector(selectTransmitAvailability)
   const remedyAction = useRemedyAction()
-  const locationAction = usePermission('location').action
   const backgroundAction = usePermission('backgroundLocation').action
   const failureText = failureReason && t([`transmit.failures.${failureReason}`, `beacon.reasons.${failureReason}`])
   return (
     <>
-      {remedyAction && !onlyPath && <Button {...remedyAction} />}
-      {blockReason === 'noLocationPermission' && <Button icon="crosshairs-gps" {...locationAction} />}
       {failureText && (
         <Banner tone="error" icon="alert-circle-outline" message={t('beacon.failed', { reason: failureText })} />
       )}

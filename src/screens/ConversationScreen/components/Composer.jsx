@@ -1,6 +1,6 @@
 import { ADDRESSEE_SCHEMA, getValidationError, MESSAGE_TEXT_SCHEMA } from '@widepath/domain'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { MessageField } from './MessageField'
@@ -13,6 +13,8 @@ import { useStyles } from '../../../styles'
 import { Banner, Icon, IconButton, Text } from '../../../ui'
 import { isServiceId } from '../../../ui/messages'
 
+const MAX_REASONS_HEIGHT_PT = 144
+
 function selectPeerErrorKey(state, peer) {
   if (peer === selectOwnStationId(state)) return 'messages.composer.ownStation'
   return getValidationError(ADDRESSEE_SCHEMA, peer) && 'messages.composer.notAddressable'
@@ -22,6 +24,7 @@ export function Composer({ peer }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const maxHeight = MAX_REASONS_HEIGHT_PT * useWindowDimensions().fontScale
   const draft = useSelector(state => selectDraft(state, peer))
   const peerErrorKey = useSelector(state => selectPeerErrorKey(state, peer))
   const { reason } = useSelector(selectTransmitAvailability)
@@ -38,7 +41,11 @@ export function Composer({ peer }) {
 
   return (
     <View style={styles.composer}>
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.reasons}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={[styles.reasons, { maxHeight }]}
+      >
         <View aria-live="polite">
           {hasInvalidText && (
             <View style={styles.error}>
@@ -87,7 +94,7 @@ const createStyles = ({ colors, space }) => ({
     borderTopColor: colors.outlineVariant
   },
   // With a large font or an open keyboard, the reasons scroll instead of displacing the field.
-  reasons: { flexGrow: 0, maxHeight: space * 17 },
+  reasons: { flexGrow: 0 },
   banner: { marginBottom: space, paddingVertical: space },
   error: { flexDirection: 'row', gap: space / 2, marginBottom: space, paddingLeft: space * 2 },
   errorText: { flex: 1 },

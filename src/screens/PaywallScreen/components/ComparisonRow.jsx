@@ -28,7 +28,7 @@ export function ComparisonRow({ feature, free, premium, freeIcon, premiumIcon, .
 
 const createStyles = ({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space / 2 },
-  feature: { flex: 13, fontSize: 15 },
-  freeValue: { flex: 5, textAlign: 'center' },
-  premiumValue: { flex: 8, textAlign: 'center', fontFamily: FONT_FAMILIES.bold }
+  feature: { flex: 13 },
+  freeValue: { flex: 6.5, textAlign: 'center' },
+  premiumValue: { flex: 7.5, textAlign: 'center', fontFamily: FONT_FAMILIES.bold }
 })

@@ -11,15 +11,16 @@ export function BeaconCard() {
   const { isBusy, sendBeacon, dialogProps } = useManualBeacon()
   return (
     <Card>
-      <BeaconStatus />
-      <Button
-        variant="transmit"
-        icon="access-point"
-        label={t('beacon.sendNow')}
-        isBusy={isBusy}
-        isDisabled={activity === 'blocked'}
-        onPress={sendBeacon}
-      />
+      <BeaconStatus>
+        <Button
+          variant="transmit"
+          icon="access-point"
+          label={t('beacon.sendNow')}
+          isBusy={isBusy}
+          isDisabled={activity === 'blocked'}
+          onPress={sendBeacon}
+        />
+      </BeaconStatus>
       <ManualBeaconDialogs {...dialogProps} />
     </Card>
   )
