@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit'
+import { createAction, createSlice, freeze, original } from '@reduxjs/toolkit'
 import { getBackoffDelayMs, SECOND_MS } from '@widepath/domain'
 
 export const MAX_MONITOR_ENTRY_COUNT = 500
@@ -90,11 +90,12 @@ export const tncSlice = createSlice({
     },
     /** `direction` is 'in' or 'out'. */
     logPacket(state, { payload: { direction, line, loggedAt } }) {
-      const id = (state.monitorEntries[0]?.id ?? 0) + 1
+      // Immer would visit every entry of a draft or of an unfrozen array.
+      const { monitorEntries } = original(state)
+      const entry = { id: (monitorEntries[0]?.id ?? 0) + 1, direction, line, loggedAt }
+      state.monitorEntries = freeze([entry].concat(monitorEntries.slice(0, MAX_MONITOR_ENTRY_COUNT - 1)))
       state.packetCounts[direction] += 1
       if (direction === 'in') state.lastHeardAt = loggedAt
-      state.monitorEntries.unshift({ id, direction, line, loggedAt })
-      state.monitorEntries.splice(MAX_MONITOR_ENTRY_COUNT)
     }
   }
 })
