@@ -117,6 +117,10 @@ button {
 button:active {
   opacity: 0.7;
 }
+button:disabled {
+  opacity: 0.4;
+  cursor: default;
+}
 select {
   width: 160px;
   padding: 0 8px;

@@ -13,10 +13,15 @@ async function buildLayerIndexes() {
   return Object.entries(loadBasemapFeatures()).map(([name, geoJson]) => [name, new GeoJSONVT(geoJson, INDEX_OPTIONS)])
 }
 
+/** Indexes the basemap on the first call, which blocks the event loop for about a second. */
+export function loadLayerIndexes() {
+  layerIndexesPromise ??= buildLayerIndexes()
+  return layerIndexesPromise
+}
+
 /** Returns one vector tile of the offline basemap. */
 export async function encodeBasemapTile({ zoom, column, row }) {
-  layerIndexesPromise ??= buildLayerIndexes()
-  const layerIndexes = await layerIndexesPromise
+  const layerIndexes = await loadLayerIndexes()
   const layerTiles = layerIndexes
     .map(([name, index]) => [name, index.getTile(zoom, column, row)])
     .filter(([, tile]) => tile !== null)

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module'
 import path from 'node:path'
 import { feature, mesh } from 'topojson-client'
 
-// The data packages take a second to parse, so they are loaded on the first tile request, not on import.
+// The data packages take a second to parse, so they are loaded on first use, not on import.
 const requirePackage = createRequire(path.resolve('package.json'))
 
 const MIN_CITY_POPULATION = 10_000
