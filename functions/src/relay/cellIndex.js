@@ -8,7 +8,7 @@ const LEAF_LEVEL = MAX_TILE_LEVEL + CELL_DEPTH
 
 function createNode({ level, columnIndex, rowIndex }, parent) {
   const stations = level === LEAF_LEVEL ? new Map() : null
-  return { level, columnIndex, rowIndex, parent, quadrants: [null, null, null, null], stations, summary: null }
+  return { level, columnIndex, rowIndex, parent, quadrants: [null, null, null, null], stations, summary: null, cell: null }
 }
 
 function getChildren(node) {
@@ -20,6 +20,11 @@ function getSummary(node) {
     ? summarizeStations(node.stations.values())
     : combineSummaries(getChildren(node).map(getSummary))
   return node.summary
+}
+
+function getCell(node) {
+  node.cell ??= buildCell(node, getSummary(node))
+  return node.cell
 }
 
 function getDescendants(node, depth) {
@@ -60,6 +65,7 @@ export function createCellIndex() {
   function invalidateBranch(leaf) {
     for (let node = leaf; node; node = node.parent) {
       node.summary = null
+      node.cell = null
       if (node.level <= MAX_TILE_LEVEL) changedTiles.add(node)
     }
   }
@@ -92,11 +98,11 @@ export function createCellIndex() {
     if (previousLeaf && previousLeaf !== leaf) removeFromLeaf(previousLeaf, station.id)
   }
 
-  /** Returns the occupied cells of a tile, in a fixed order. */
+  /** Returns the occupied cells of a tile, in a fixed order. A cell without updates keeps its identity. */
   function getCells(tileKey) {
     const tile = tilesByKey.get(tileKey)
     if (!tile) return []
-    return getDescendants(tile, CELL_DEPTH).map(node => buildCell(node, getSummary(node)))
+    return getDescendants(tile, CELL_DEPTH).map(getCell)
   }
 
   /** Returns the keys of the tiles in which a station was set or removed since the previous call. */

@@ -31,7 +31,9 @@ export function createTileWriter({ database, cellIndex, commitWrites, tileWriteI
       if (Date.now() - storedTile.writtenAt < tileWriteIntervalMs) continue
       pendingTileKeys.delete(tileKey)
       const cells = cellIndex.getCells(tileKey)
-      if (!isDeepStrictEqual(cells, storedTile.cells)) dueTiles.push({ tileKey, cells })
+      // Retaining the index's own cells lets the next comparison skip those with the same identity.
+      if (isDeepStrictEqual(cells, storedTile.cells)) storedTiles.set(tileKey, { ...storedTile, cells })
+      else dueTiles.push({ tileKey, cells })
       if (dueTiles.length === MAX_TILES_PER_COMMIT) break
     }
     return dueTiles
