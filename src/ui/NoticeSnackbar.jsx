@@ -6,6 +6,7 @@ import { Portal, Snackbar } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissNotice, selectNotice } from '../store/notices'
+import { useStyles } from '../styles'
 import { spellCallsign } from '../tools/spellCallsign'
 
 const NOTICE_DURATION_MS = 5000
@@ -18,6 +19,7 @@ function formatAnnouncement({ messageKey, values }, t) {
 }
 
 export function NoticeSnackbar() {
+  const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const notice = useSelector(selectNotice)
@@ -30,12 +32,17 @@ export function NoticeSnackbar() {
 
   if (!notice) return null
   const { id, button } = notice
+  const action = button && {
+    label: t(button.labelKey),
+    contentStyle: styles.button,
+    onPress: () => dispatch(button.action)
+  }
   return (
     <Portal key={id}>
       <Snackbar
         visible
         duration={button ? NOTICE_WITH_BUTTON_DURATION_MS : NOTICE_DURATION_MS}
-        action={button ? { label: t(button.labelKey), onPress: () => dispatch(button.action) } : undefined}
+        action={action}
         onDismiss={() => dispatch(dismissNotice(id))}
         wrapperStyle={{ bottom: keyboardHeight + TAB_BAR_CLEARANCE }}
       >
@@ -44,3 +51,7 @@ export function NoticeSnackbar() {
     </Portal>
   )
 }
+
+const createStyles = ({ sizes }) => ({
+  button: { minHeight: sizes.touchTarget }
+})

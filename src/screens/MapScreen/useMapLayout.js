@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useSizeClass } from '../../ui'
@@ -13,7 +14,7 @@ const MAX_COLUMN_WIDTH_FRACTION = 0.55
 function useColumnFrame() {
   const insets = useSafeAreaInsets()
   const { isWide } = useSizeClass()
-  const availableWidth = useSafeAreaFrame().width - insets.left - insets.right - 2 * HORIZONTAL_MARGIN_PT
+  const availableWidth = useWindowDimensions().width - insets.left - insets.right - 2 * HORIZONTAL_MARGIN_PT
   return {
     top: insets.top + VERTICAL_MARGIN_PT,
     left: insets.left + HORIZONTAL_MARGIN_PT,

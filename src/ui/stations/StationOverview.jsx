@@ -27,7 +27,7 @@ export function StationOverview({ stationId }) {
   const formatters = useFormatters()
   const navigation = useNavigation()
   const { width } = useWindowDimensions()
-  const { hasLargeText } = useSizeClass()
+  const { isNarrow, hasLargeText } = useSizeClass()
   const station = useStation(stationId)
   const followAction = useFollowAction(stationId, 'tertiary')
   if (!station) return <SkeletonList rowCount={2} />
@@ -48,7 +48,7 @@ export function StationOverview({ stationId }) {
     </StationActions>
   )
   return (
-    <View style={styles.overview}>
+    <View style={[styles.overview, isNarrow && styles.narrowOverview]}>
       <StationHeading
         station={station}
         title={<Callsign role="heading" stationId={stationId} variant="callsignLarge" maxFontSizeMultiplier={1.3} />}
@@ -71,5 +71,6 @@ export function StationOverview({ stationId }) {
 
 const createStyles = ({ space, sizes }) => ({
   overview: { gap: space * 2, paddingHorizontal: sizes.margin, paddingBottom: sizes.margin },
+  narrowOverview: { gap: space },
   followButton: { marginLeft: -space * 1.5, marginRight: -space }
 })

@@ -17,7 +17,7 @@ export function OnboardingPage({ icon, title, description, children }) {
         {title}
       </Text>
       {Boolean(description) && (
-        <Text color="onSurfaceVariant" style={styles.description}>
+        <Text variant={isNarrow ? 'secondary' : 'body'} color="onSurfaceVariant" style={styles.description}>
           {description}
         </Text>
       )}

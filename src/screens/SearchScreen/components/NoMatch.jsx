@@ -1,5 +1,5 @@
 import { normalizeStationId, parseStationId } from '@widepath/aprs'
-import { CALLSIGN_SCHEMA } from '@widepath/domain'
+import { CALLSIGN_SCHEMA, SSID_SCHEMA } from '@widepath/domain'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import * as v from 'valibot'
@@ -11,7 +11,7 @@ import { useFollowAction } from '../../../ui/stations'
 
 function isCompleteStationId(stationId) {
   const { callsign, ssid } = parseStationId(stationId)
-  return v.is(CALLSIGN_SCHEMA, callsign) && Number.isInteger(ssid)
+  return v.is(CALLSIGN_SCHEMA, callsign) && v.is(SSID_SCHEMA, ssid)
 }
 
 /** A callsign can be followed before its first packet, such as a balloon's before the launch. */
