@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import {
   BEACON_PERMISSIONS,
@@ -46,6 +46,14 @@ describe('ProfileScreen', () => {
     await user.press(screen.getByRole('radio', { name: 'Both' }))
 
     expect(screen.getByText(/^Sending over the internet only/)).toBeOnTheScreen()
+  })
+
+  it('does not report readiness while its only path is offline', async () => {
+    const { services } = await renderProfile()
+
+    await act(async () => services.network.setValue(false))
+
+    expect(screen.getByRole('button', { name: /^Edit station/ })).toHaveTextContent(/No connection/)
   })
 
   it("stores the car's live traffic switch", async () => {

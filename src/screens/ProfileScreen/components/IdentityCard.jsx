@@ -10,8 +10,13 @@ import { spellCallsign } from '../../../tools/spellCallsign'
 import { Callsign, Icon, Text, Touchable } from '../../../ui'
 import { StationSymbol } from '../../../ui/symbols'
 
-function describeReadiness({ reason, onlyPath }) {
+const isPathUsable = path => path.isSelected && path.isAllowed && path.isReachable
+
+function describeReadiness({ reason, onlyPath, internet, rf }) {
   if (reason) return { icon: 'alert-circle', color: 'error', textKey: `beacon.captions.${reason}` }
+  if (!isPathUsable(internet) && !isPathUsable(rf)) {
+    return { icon: 'cloud-off-outline', color: 'onSurfaceVariant', textKey: 'beacon.captions.offline' }
+  }
   if (onlyPath) return { icon: 'alert-circle', color: 'tertiary', textKey: `profile.onlyPath.${onlyPath}` }
   return { icon: 'check-circle', color: 'success', textKey: 'profile.readyToTransmit' }
 }
