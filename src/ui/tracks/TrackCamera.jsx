@@ -7,7 +7,7 @@ import { useServices } from '../ServicesContext'
 // About 100 m. Bounds without an extent would select the highest zoom.
 const MIN_MARGIN_DEG = 0.001
 // These keep the line clear of the controls. Camera padding cannot: native Mapbox applies it twice on a second fit.
-const MARGIN_FRACTIONS = { north: 0.4, south: 0.2, side: 0.25 }
+const MARGIN_FRACTIONS = { north: 0.55, south: 0.25, side: 0.25 }
 const ANIMATION_DURATION_MS = 400
 
 function buildCameraStop(positions) {
