@@ -13,7 +13,7 @@ import { useStyles } from '../../../styles'
 import { Banner, Icon, IconButton, Text } from '../../../ui'
 import { isServiceId } from '../../../ui/messages'
 
-const MAX_REASONS_HEIGHT_PT = 144
+const MAX_REASONS_HEIGHT_PT = 152
 
 function selectPeerErrorKey(state, peer) {
   if (peer === selectOwnStationId(state)) return 'messages.composer.ownStation'
