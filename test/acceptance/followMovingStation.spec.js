@@ -49,7 +49,7 @@ describe('following a moving station', () => {
     const app = await followVehicle(vehicle)
     await app.map.moveCamera({ lat: -25, lon: 130 })
     await expect(app.getByRole('button', { name: /^Keep .* centred$/ })).toBeVisible()
-    await app.getByRole('button', { name: 'Close' }).tap()
+    await app.getByLabel('Map of stations').tap({ position: { x: 100, y: 200 } })
     await app.getByRole('tab', { name: 'Lists' }).tap()
     await app.getByRole('tab', { name: /^Followed/i }).tap()
 
