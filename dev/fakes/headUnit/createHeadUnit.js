@@ -1,9 +1,7 @@
+import { createSimulatedError } from '../createSimulatedError.js'
+
 const EMPTY_SCREEN = { map: null, list: null, alert: null, isPanMode: false }
 export const NO_TRIP = { trip: null, destination: null, maneuver: null }
-
-function createError(code) {
-  return Object.assign(new Error(`The head unit did not open url: ${code}`), { code })
-}
 
 /** The state of a simulated CarPlay or Android Auto screen, with what the car and its driver can do to it. */
 export function createHeadUnit() {
@@ -74,8 +72,8 @@ export function createHeadUnit() {
     pressAlertAction,
 
     async openUrl(url) {
-      if (!state.isConnected) throw createError('disconnected')
-      if (!state.hasMapsApp) throw createError('refused')
+      if (!state.isConnected) throw createSimulatedError('disconnected')
+      if (!state.hasMapsApp) throw createSimulatedError('refused')
       updateState({ openedUrl: url })
     }
   }

@@ -1,8 +1,7 @@
+import { METERS_PER_LAT_DEGREE } from '../../../src/tools/geodesy'
 import { buildStation } from '../map/mapFixtures'
 
 export const CAR_POSITION = { lat: 48.5, lon: 11.25 }
-
-const METERS_PER_LAT_DEGREE = 111_195
 
 export function getPositionNorthOfCar(distanceM) {
   return { lat: CAR_POSITION.lat + distanceM / METERS_PER_LAT_DEGREE, lon: CAR_POSITION.lon }

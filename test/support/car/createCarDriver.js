@@ -8,9 +8,9 @@ import {
 } from '../../../dev/fakes/headUnit/readTemplates'
 
 // Longer than a batch of station updates and than the delay before a navigation session restarts.
-const SETTLE_DURATION_MS = 1000
+const UPDATE_DELAY_MS = 1000
 
-export const waitForCar = () => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS)
+export const waitForCar = () => jest.advanceTimersByTimeAsync(UPDATE_DELAY_MS)
 
 function getVisibleControls(state, headUnit) {
   if (state.list) {
@@ -23,7 +23,7 @@ function getVisibleControls(state, headUnit) {
   return [...alertActions, ...getHeaderActions(state), ...state.map.mapButtons]
 }
 
-/** Reads and operates a simulated head unit as a driver does. Each operation resolves once the screen has settled. */
+/** Reads and operates a simulated head unit as a driver does. Each operation resolves once the screen has updated. */
 export function createCarDriver(headUnit) {
   const { getState } = headUnit
   return {

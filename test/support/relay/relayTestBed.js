@@ -1,3 +1,4 @@
+import { createCodedError } from '@widepath/domain'
 import { GrpcStatus } from 'firebase-admin/firestore'
 
 import { LOOPBACK_HOST } from '../../../dev/loopback.js'
@@ -20,7 +21,7 @@ const TEST_INTERVALS = {
 }
 
 export function createGrpcError(statusName) {
-  return Object.assign(new Error(`Injected ${statusName}`), { code: GrpcStatus[statusName] })
+  return createCodedError(GrpcStatus[statusName], `Injected ${statusName}`)
 }
 
 /** Returns `firestore` with each batch commit replaced by `interceptCommit(commit, writtenPaths)`. */
