@@ -1,3 +1,6 @@
+import FakeTimers from '@sinonjs/fake-timers'
+import { SECOND_MS } from '@widepath/domain'
+
 import { generatePositionLines } from '../support/relay/generatePositionLines'
 import { createGrpcError, startRelayTestBed } from '../support/relay/relayTestBed'
 import { waitUntil } from '../support/waitUntil'
@@ -92,6 +95,7 @@ describe('two relays at once', () => {
     await waitUntil(isFeedConnected)
     await testBed.storeLines(lines)
     expect(await testBed.fetchRawPackets()).toEqual(lines.toSorted())
+    await testBed.waitForCellTotal(20)
   })
 
   describe('of which one lost the lease during an outage', () => {
@@ -141,13 +145,27 @@ describe('a lost APRS-IS connection', () => {
   })
 })
 
-describe('a Firestore outage', () => {
-  it('that outlasts the lease loses no packet', async () => {
+describe('a Firestore outage of a minute', () => {
+  let clock
+
+  beforeEach(() => {
+    // The connection to the emulator needs real timers.
+    clock = FakeTimers.install({ toFake: ['Date'], now: Date.now(), shouldAdvanceTime: true })
+  })
+
+  afterEach(() => {
+    clock.uninstall()
+  })
+
+  it('loses no packet although the lease expires', async () => {
     const lines = generatePositionLines({ stationCount: 30, lineCount: 600 })
     const relay = await startRelayWithOutage()
     await relay.startOutage()
-    testBed.publishLines(lines)
-    await testBed.expireLease()
+    for (let stepIndex = 0; stepIndex < 6; stepIndex++) {
+      testBed.publishLines(lines.slice(100 * stepIndex, 100 * (stepIndex + 1)))
+      await relay.waitForRetries(2)
+      clock.tick(10 * SECOND_MS)
+    }
 
     relay.endOutage()
     await testBed.waitUntilStored()
@@ -155,7 +173,9 @@ describe('a Firestore outage', () => {
     expect(await testBed.fetchRawPackets()).toEqual(lines.toSorted())
     await testBed.waitForCellTotal(30)
   })
+})
 
+describe('a Firestore outage', () => {
   it('that overflows the queue drops the oldest positions and keeps the message', async () => {
     const lines = generatePositionLines({ stationCount: 500 })
     const relay = await startRelayWithOutage({ queueCapacity: 20 })

@@ -16,8 +16,12 @@ function fetchOwnerId() {
   return fetchField('leases/relay', 'ownerId')
 }
 
+function waitForNewOwner(previousOwnerId) {
+  return waitUntil(async () => ![undefined, previousOwnerId].includes(await fetchOwnerId()))
+}
+
 /** Repeats a status packet until a relay, whose login may be incomplete, has stored it. */
-function relayStatus(stationId) {
+function storeStatus(stationId) {
   return waitUntil(async () => {
     await simulatorClient.injectLines([`${stationId}>APRS,TCPIP*:>On air`])
     return fetchField(`stations/${stationId}`, 'statusText')
@@ -26,11 +30,13 @@ function relayStatus(stationId) {
 
 describe('the deployed relay', () => {
   it('is started by the watchdog when nobody holds the lease', async () => {
+    const previousOwnerId = await fetchOwnerId()
     await getAdminFirestore().doc('leases/relay').delete()
 
     await superviseRelay.run()
+    await waitForNewOwner(previousOwnerId)
 
-    expect(await relayStatus('Q1WDOG')).toBe('On air')
+    expect(await storeStatus('Q1WDOG')).toBe('On air')
   })
 
   it('hands over to a successor from the task queue', async () => {
@@ -38,8 +44,8 @@ describe('the deployed relay', () => {
     const predecessorId = await waitUntil(fetchOwnerId)
 
     await enqueueRelay(predecessorId)
-    await waitUntil(async () => (await fetchOwnerId()) !== predecessorId)
+    await waitForNewOwner(predecessorId)
 
-    expect(await relayStatus('Q1NEXT')).toBe('On air')
+    expect(await storeStatus('Q1NEXT')).toBe('On air')
   })
 })

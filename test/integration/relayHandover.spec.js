@@ -72,7 +72,7 @@ describe('a handover', () => {
   })
 
   it('keeps a position that the predecessor stored after the successor loaded the stations', async () => {
-    await testBed.startRelay({ intervals: { handoverOverlapMs: 2000 } })
+    await testBed.startRelay({ intervals: { handoverOverlapMs: 8000 } })
     await testBed.storeLines(['Q2DEF>APRS:!4830.00N/01115.00E>'])
     const successorStart = startSuccessor()
     await waitUntil(async () => (await testBed.fetchLease()).handover)

@@ -12,27 +12,44 @@ function generateUnarchivedLines(stationCount) {
   return generatePositionLines({ stationCount, bounds: RANGE_BOUNDS }).map(line => `${line} !x!`)
 }
 
-/** Subscribes to a range, and returns its current station ids and whether they are in sync with the server. */
+/** Subscribes to a range. `ids` are its current stations, and `waitUntilSynced()` rejects if the listener fails. */
 function observeRange(feed, geohashPrefix) {
-  const range = { ids: new Set(), isSynced: false }
-  function handleChange({ stations, removedIds, isFromCache }) {
-    stations.forEach(station => range.ids.add(station.id))
-    removedIds.forEach(id => range.ids.delete(id))
-    range.isSynced = !isFromCache
+  const ids = new Set()
+  let isSynced = false
+  let listenerError = null
+
+  feed.subscribeToRange(
+    geohashPrefix,
+    { sinceAt: Date.now() - DAY_MS },
+    {
+      onChange({ stations, removedIds, isFromCache }) {
+        stations.forEach(station => ids.add(station.id))
+        removedIds.forEach(id => ids.delete(id))
+        isSynced = !isFromCache
+      },
+      onError(error) {
+        listenerError = error
+      }
+    }
+  )
+
+  async function waitUntilSynced() {
+    await waitUntil(() => isSynced || listenerError)
+    if (listenerError) throw listenerError
   }
-  feed.subscribeToRange(geohashPrefix, { sinceAt: Date.now() - DAY_MS }, { onChange: handleChange, onError: () => {} })
-  return range
+
+  return { ids, waitUntilSynced }
 }
 
 describe('a geohash range', () => {
-  it('reports every station far beyond the query limit of 2,000', async () => {
+  it.each([1999, 3600])('reports all of %i stations with a query limit of 2,000', async stationCount => {
     const { feed, storeLines } = setUpFirestoreFeed()
-    await storeLines(generateUnarchivedLines(3600))
+    await storeLines(generateUnarchivedLines(stationCount))
 
     const range = observeRange(feed, 'u28')
 
-    await waitUntil(() => range.isSynced)
-    expect(range.ids.size).toBe(3600)
+    await range.waitUntilSynced()
+    expect(range.ids.size).toBe(stationCount)
   })
 
   it('reports every station when it grows past the query limit', async () => {
@@ -40,12 +57,12 @@ describe('a geohash range', () => {
     const lines = generateUnarchivedLines(2050)
     await storeLines(lines.slice(0, 1999))
     const range = observeRange(feed, 'u28')
-    await waitUntil(() => range.isSynced)
+    await range.waitUntilSynced()
 
     await storeLines(lines.slice(1999))
 
     await waitUntil(() => range.ids.size > 1999)
-    await waitUntil(() => range.isSynced)
+    await range.waitUntilSynced()
     expect(range.ids.size).toBe(2050)
   })
 
@@ -56,7 +73,7 @@ describe('a geohash range', () => {
     const prefixes = getGeohashPrefixes({ west: 179, south: -18, east: -179, north: -16 })
     const ranges = prefixes.map(prefix => observeRange(feed, prefix))
 
-    await waitUntil(() => ranges.every(range => range.isSynced))
+    await Promise.all(ranges.map(range => range.waitUntilSynced()))
     expect(ranges.flatMap(range => [...range.ids])).toEqual(['Q1WEST', 'Q1EAST'])
   })
 })
