@@ -8,7 +8,16 @@ const LEAF_LEVEL = MAX_TILE_LEVEL + CELL_DEPTH
 
 function createNode({ level, columnIndex, rowIndex }, parent) {
   const stations = level === LEAF_LEVEL ? new Map() : null
-  return { level, columnIndex, rowIndex, parent, quadrants: [null, null, null, null], stations, summary: null, cell: null }
+  return {
+    level,
+    columnIndex,
+    rowIndex,
+    parent,
+    quadrants: [null, null, null, null],
+    stations,
+    summary: null,
+    cell: null
+  }
 }
 
 function getChildren(node) {
