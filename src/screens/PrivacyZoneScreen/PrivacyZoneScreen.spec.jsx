@@ -35,7 +35,7 @@ describe('PrivacyZoneScreen', () => {
   it('draws the outline at the radius of the zone', async () => {
     await renderZone()
 
-    const [ring] = screen.getByTestId('privacyZone').props.shape.coordinates
+    const [ring] = screen.getByTestId('privacyZone').props.shape.features[0].geometry.coordinates
     const distancesM = ring.map(([lon, lat]) => Math.round(getDistanceM(START_POSITION, { lat, lon })))
 
     expect(new Set(distancesM)).toEqual(new Set([500]))
