@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux'
 import { isStationOnMap } from './stationAge'
 import { findStation } from './stationCollection'
 import { containsPosition, getBoundsAround } from '../../tools/bounds'
+import { createArrayMapper } from '../../tools/createArrayMapper'
 import { getDistanceM } from '../../tools/geodesy'
 import { selectClockOffsetMs } from '../connection'
 import { selectUserPosition } from '../location'
@@ -26,10 +27,17 @@ export const selectAllStations = createSelector([selectStationCollection], ({ st
 /** The server's time, refreshed once a minute. Fading and expiry are evaluated against it. */
 export const selectAgeReferenceAt = state => state.stations.feed.agesCheckedAt + selectClockOffsetMs(state)
 
+const getIsOnMapMapper = lruMemoize(now => createArrayMapper(station => isStationOnMap(station, now)))
+
+function filterPlottedStations({ stations }, now) {
+  const isOnMapByIndex = getIsOnMapMapper(now)(stations)
+  return stations.filter((_station, index) => isOnMapByIndex[index])
+}
+
 /** The stations that have a marker. */
 export const selectPlottedStations = createSelector(
   [selectStationCollection, selectAgeReferenceAt],
-  ({ stations }, now) => stations.filter(station => isStationOnMap(station, now))
+  filterPlottedStations
 )
 
 /** Returns the ids of the `stations` within `radiusKm` of `position`, nearest first. */

@@ -3,6 +3,7 @@ import { buildSymbolProperties } from './stationFeatures'
 import { isStationMuted } from '../../store/stations'
 import { containsPosition } from '../../tools/bounds'
 import { createCollisionGrid, getCellKey, projectPosition } from '../../tools/collisionGrid'
+import { createArrayMapper } from '../../tools/createArrayMapper'
 import { isStationMoving } from '../../tools/isStationMoving'
 
 const DOTS_PER_SYMBOL_WIDTH = 2
@@ -20,7 +21,7 @@ function createMarker(station, options) {
   if (!containsPosition(bounds, station)) return null
   const { x, y } = projectPosition(station, zoom)
   const dotKey = getCellKey(x * DOTS_PER_SYMBOL_WIDTH, y * DOTS_PER_SYMBOL_WIDTH)
-  return { station, x, y, dotKey, priority: getPriority(station, options) }
+  return { station, x, y, dotKey, priority: getPriority(station, options), coordinates: null, feature: null }
 }
 
 /** Each priority keeps its order, so that an update does not change which of two neighbours gets the symbol. */
@@ -41,11 +42,12 @@ function placeMarkers(markers, freshness) {
   markers.forEach(marker => {
     if (occupiedDotKeys.has(marker.dotKey)) return
     occupiedDotKeys.add(marker.dotKey)
-    const coordinates = buildCoordinates(marker.station)
+    marker.coordinates ??= buildCoordinates(marker.station)
     if (symbolGrid.placePoint(marker)) {
-      features.push(buildFeature('Point', coordinates, buildSymbolProperties(marker.station, freshness)))
+      marker.feature ??= buildFeature('Point', marker.coordinates, buildSymbolProperties(marker.station, freshness))
+      features.push(marker.feature)
     } else {
-      dotCoordinates.push(coordinates)
+      dotCoordinates.push(marker.coordinates)
     }
   })
   if (dotCoordinates.length > 0) features.push(buildFeature('MultiPoint', dotCoordinates, { isDots: true }))
@@ -59,15 +61,6 @@ function placeMarkers(markers, freshness) {
  * Mapbox's collision detection cannot do this, as it would place a symbol's image, overlay and arrow separately.
  */
 export function createStationShapeBuilder(options) {
-  let previousStations = []
-  let markers = []
-
-  return stations => {
-    // An update replaces only the stations that changed, and the others normally keep their index.
-    markers = stations.map((station, index) =>
-      station === previousStations[index] ? markers[index] : createMarker(station, options)
-    )
-    previousStations = stations
-    return placeMarkers(sortByPriority(markers), options.freshness)
-  }
+  const getMarkers = createArrayMapper(station => createMarker(station, options))
+  return stations => placeMarkers(sortByPriority(getMarkers(stations)), options.freshness)
 }
