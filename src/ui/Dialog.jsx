@@ -5,7 +5,7 @@ import { Modal, Portal } from 'react-native-paper'
 
 import { useStyles } from '../styles'
 import { Button } from './Button'
-import { Text } from './Text'
+import { Sentence } from './Sentence'
 
 const MAX_HEIGHT_FRACTION = 0.85
 const MAX_WIDTH_FRACTION = 0.88
@@ -31,10 +31,10 @@ export function Dialog({ isVisible, title, description, actions, onDismiss, chil
       >
         <View style={{ maxHeight }}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title">
+            <Sentence role="heading" variant="title">
               {title}
-            </Text>
-            {Boolean(description) && <Text color="onSurfaceVariant">{description}</Text>}
+            </Sentence>
+            {Boolean(description) && <Sentence color="onSurfaceVariant">{description}</Sentence>}
             {children}
           </ScrollView>
           <View style={styles.actions}>

@@ -4,7 +4,7 @@ import { useStyles } from '../styles'
 import { Button } from './Button'
 import { useSizeClass } from './hooks/useSizeClass'
 import { Illustration } from './Illustration'
-import { Text } from './Text'
+import { Sentence } from './Sentence'
 
 const INLINE_ILLUSTRATION_SIZE = 128
 
@@ -19,12 +19,12 @@ export function EmptyState({ icon, title, description, action, isInline = false 
     <View style={[styles.content, isInline && styles.inlineContent, isShort && styles.horizontalContent]}>
       <Illustration icon={icon} maxSize={isInline ? INLINE_ILLUSTRATION_SIZE : undefined} />
       <View style={styles.message}>
-        <Text role="heading" variant="title" style={styles.text}>
+        <Sentence role="heading" variant="title" style={styles.text}>
           {title}
-        </Text>
-        <Text variant={isNarrow ? 'secondary' : 'body'} color="onSurfaceVariant" style={styles.text}>
+        </Sentence>
+        <Sentence variant={isNarrow ? 'secondary' : 'body'} color="onSurfaceVariant" style={styles.text}>
           {description}
-        </Text>
+        </Sentence>
         {action && <Button style={styles.button} {...action} />}
       </View>
     </View>

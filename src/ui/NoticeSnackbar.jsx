@@ -7,16 +7,11 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissNotice, selectNotice } from '../store/notices'
 import { useStyles } from '../styles'
-import { spellCallsign } from '../tools/spellCallsign'
+import { spellCallsignsInText } from '../tools/spellCallsign'
 
 const NOTICE_DURATION_MS = 5000
 const NOTICE_WITH_BUTTON_DURATION_MS = 9000
 const TAB_BAR_CLEARANCE = 68
-
-function formatAnnouncement({ messageKey, values }, t) {
-  const stationId = values?.stationId && spellCallsign(values.stationId)
-  return t(messageKey, { ...values, stationId })
-}
 
 export function NoticeSnackbar() {
   const styles = useStyles(createStyles)
@@ -24,11 +19,11 @@ export function NoticeSnackbar() {
   const dispatch = useDispatch()
   const notice = useSelector(selectNotice)
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
-  const announcement = notice && formatAnnouncement(notice, t)
+  const message = notice && t(notice.messageKey, notice.values)
 
   useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement])
+    if (message) AccessibilityInfo.announceForAccessibility(spellCallsignsInText(message))
+  }, [message])
 
   if (!notice) return null
   const { id, button } = notice
@@ -46,7 +41,7 @@ export function NoticeSnackbar() {
         onDismiss={() => dispatch(dismissNotice(id))}
         wrapperStyle={{ bottom: keyboardHeight + TAB_BAR_CLEARANCE }}
       >
-        {t(notice.messageKey, notice.values)}
+        {message}
       </Snackbar>
     </Portal>
   )
