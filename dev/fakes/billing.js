@@ -71,7 +71,7 @@ export function createFakeBilling({ plans = PLANS, storage = createFakeStorage()
     },
 
     /** Makes every request reject with `code` ('offline' or 'unavailable'), until it is set to null. */
-    setFailure(code) {
+    setErrorCode(code) {
       failureCode = code
     },
 

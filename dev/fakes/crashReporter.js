@@ -13,7 +13,7 @@ export function createFakeCrashReporter() {
     getReports: () => [...reportsById.values()],
 
     /** Makes `sendReport` reject with `code`, until it is set to null. */
-    setFailure(code) {
+    setErrorCode(code) {
       failureCode = code
     }
   }

@@ -7,7 +7,7 @@ import { createFakeStationFeed } from './stationFeed'
 export function failStationQueries({ stationFeed }) {
   const workingFeed = { ...stationFeed }
   const failingFeed = createFakeStationFeed()
-  failingFeed.setError('internal')
+  failingFeed.setErrorCode('internal')
   Object.assign(stationFeed, failingFeed, { subscribeToHeartbeat: workingFeed.subscribeToHeartbeat })
   return () => Object.assign(stationFeed, workingFeed)
 }

@@ -60,7 +60,7 @@ export function createSubscriptionRegistry() {
     /** While not responding, listeners and fetches get neither a result nor an error. */
     setResponding: isResponding => updateConnection({ isResponding }),
     /** Ends every subscription, and rejects every fetch, with `errorCode` until it is set to null. */
-    setError: errorCode => updateConnection({ errorCode }),
+    setErrorCode: errorCode => updateConnection({ errorCode }),
     getListenerCount: () => subscriptions.size
   }
 }

@@ -33,7 +33,7 @@ export function createPeers() {
   }
 
   /** Returns the responses to `packet` in transmission order, each as `{ source, payload, isInternetOnly }`. */
-  function answerPacket(packet) {
+  function buildResponses(packet) {
     const message = packet?.message
     if (!message?.text || message.ackNo || message.rejNo) return []
     const peer = peersById.get(normalizeStationId(message.addressee))
@@ -47,5 +47,5 @@ export function createPeers() {
     repliedMessageKeys.clear()
   }
 
-  return { setPeer, answerPacket, clearPeers }
+  return { setPeer, buildResponses, clearPeers }
 }

@@ -5,7 +5,7 @@ import { createPeers } from './createPeers.js'
 function createResponder(peerSettings) {
   const peers = createPeers()
   peers.setPeer({ stationId: 'Q2DEF', ...peerSettings })
-  return payload => peers.answerPacket(parsePacket(`Q1ABC-7>APRS:${payload}`)).map(response => response.payload)
+  return payload => peers.buildResponses(parsePacket(`Q1ABC-7>APRS:${payload}`)).map(response => response.payload)
 }
 
 it.each([

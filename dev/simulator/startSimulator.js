@@ -39,13 +39,13 @@ export async function startSimulator({ ports = {}, timeScale = 1 } = {}) {
   function handleInternetTransmission({ line, login, outcome }) {
     transmissions.push({ via: 'internet', line, login, outcome, receivedAt: Date.now() })
     if (outcome !== 'accepted') return
-    scheduleResponses(peers.answerPacket(parsePacket(line)).map(encodeInternetResponse), aprsIsServer)
+    scheduleResponses(peers.buildResponses(parsePacket(line)).map(encodeInternetResponse), aprsIsServer)
   }
 
   function handleRfTransmission(line) {
     transmissions.push({ via: 'rf', line, login: null, outcome: 'accepted', receivedAt: Date.now() })
     aprsIsServer.submitPacket(line, LOCAL_GATEWAY_ID)
-    const peerLines = peers.answerPacket(parsePacket(line)).map(encodeRfResponse)
+    const peerLines = peers.buildResponses(parsePacket(line)).map(encodeRfResponse)
     scheduleResponses([digipeatLine(line), ...peerLines].filter(Boolean), kissTnc)
   }
 

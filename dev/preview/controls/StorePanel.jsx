@@ -9,7 +9,7 @@ export function StorePanel({ services: { billing } }) {
   const [outcome, setOutcome] = useState('purchased')
 
   function handleAvailabilityChange(isChecked) {
-    billing.setFailure(isChecked ? null : 'unavailable')
+    billing.setErrorCode(isChecked ? null : 'unavailable')
     setIsAvailable(isChecked)
   }
 

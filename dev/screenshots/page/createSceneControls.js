@@ -25,7 +25,7 @@ export function createSceneControls({ store, services }) {
 
     disconnectNetwork() {
       services.auth.setReachable(false)
-      services.billing.setFailure('offline')
+      services.billing.setErrorCode('offline')
       services.outbox.setErrorCode('unavailable')
       services.stationFeed.setOffline(true)
       services.network.setValue(false)

@@ -45,7 +45,7 @@ export const scenes = [
   buildPaywallScene('loading', null, {
     configure: ({ billing }) => Object.assign(billing, { getPlans: createPendingPromise })
   }),
-  buildPaywallScene('unavailable', null, { configure: ({ billing }) => billing.setFailure('unavailable') }),
+  buildPaywallScene('unavailable', null, { configure: ({ billing }) => billing.setErrorCode('unavailable') }),
   buildPaywallScene('offline', null, { act: ({ disconnectNetwork }) => disconnectNetwork() }),
   buildPaywallScene('purchasing', 'followLimit', {
     configure: ({ billing }) => Object.assign(billing, { purchase: createPendingPromise }),

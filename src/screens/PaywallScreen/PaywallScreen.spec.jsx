@@ -89,8 +89,8 @@ describe('without prices', () => {
   })
 
   it('loads them on a retry after a store failure', async () => {
-    const { services, user } = await renderPaywall({ arrange: app => app.services.billing.setFailure('unavailable') })
-    services.billing.setFailure(null)
+    const { services, user } = await renderPaywall({ arrange: app => app.services.billing.setErrorCode('unavailable') })
+    services.billing.setErrorCode(null)
 
     await pressButton(user, 'Try again')
 

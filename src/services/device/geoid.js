@@ -1,7 +1,7 @@
 import GEOID_GRID from './geoidGrid.json'
 
 // `index` is fractional; `getValue` is called with the two integer indexes around it.
-function interpolate(index, getValue) {
+function interpolateSamples(index, getValue) {
   const lowerValue = getValue(Math.floor(index))
   const upperValue = getValue(Math.ceil(index))
   return lowerValue + (upperValue - lowerValue) * (index % 1)
@@ -11,6 +11,6 @@ function interpolate(index, getValue) {
 export function getGeoidHeightM({ lat, lon }) {
   const { spacingDeg, heightsM } = GEOID_GRID
   const interpolateRow = rowIndex =>
-    interpolate((lon + 180) / spacingDeg, columnIndex => heightsM[rowIndex][columnIndex])
-  return interpolate((lat + 90) / spacingDeg, interpolateRow)
+    interpolateSamples((lon + 180) / spacingDeg, columnIndex => heightsM[rowIndex][columnIndex])
+  return interpolateSamples((lat + 90) / spacingDeg, interpolateRow)
 }

@@ -101,7 +101,7 @@ describe('the background service', () => {
 })
 
 describe('leaving the app without background location', () => {
-  async function leaveApp(notifications = 'granted') {
+  async function moveAppToBackground(notifications = 'granted') {
     const app = await startBeaconStore({
       profile: INTERVAL_PROFILE,
       permissions: { location: 'granted', notifications }
@@ -117,7 +117,7 @@ describe('leaving the app without background location', () => {
   }
 
   it('stops the beacons until the user returns', async () => {
-    const app = await leaveApp()
+    const app = await moveAppToBackground()
 
     await returnToApp(app)
 
@@ -125,13 +125,13 @@ describe('leaving the app without background location', () => {
   })
 
   it('shows a notification', async () => {
-    const { services } = await leaveApp()
+    const { services } = await moveAppToBackground()
 
     expect(services.notifications.getDisplayedNotifications()).toMatchObject([{ title: 'Beaconing has stopped' }])
   })
 
   it('removes the notification when the user returns', async () => {
-    const app = await leaveApp()
+    const app = await moveAppToBackground()
 
     await returnToApp(app)
 
@@ -139,7 +139,7 @@ describe('leaving the app without background location', () => {
   })
 
   it('shows a notice on return if notifications are blocked', async () => {
-    const app = await leaveApp('blocked')
+    const app = await moveAppToBackground('blocked')
 
     await returnToApp(app)
 

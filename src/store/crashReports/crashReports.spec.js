@@ -109,9 +109,9 @@ describe('crash reports', () => {
     ['rateLimited', HOUR_MS]
   ])('retries an upload that failed as %s after %d ms', async (code, delayMs) => {
     const { services } = await createTestStore()
-    services.crashReporter.setFailure(code)
+    services.crashReporter.setErrorCode(code)
     await emitRejections(services, ['first'])
-    services.crashReporter.setFailure(null)
+    services.crashReporter.setErrorCode(null)
 
     await jest.advanceTimersByTimeAsync(delayMs - 200)
     expect(getSentMessages(services)).toEqual([])
@@ -121,9 +121,9 @@ describe('crash reports', () => {
 
   it('drops a report that the server refuses as invalid', async () => {
     const { services } = await createTestStore()
-    services.crashReporter.setFailure('invalidReport')
+    services.crashReporter.setErrorCode('invalidReport')
     await emitRejections(services, ['first'])
-    services.crashReporter.setFailure(null)
+    services.crashReporter.setErrorCode(null)
 
     await emitRejections(services, ['second'])
 

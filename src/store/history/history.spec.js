@@ -273,8 +273,8 @@ describe('plan limits', () => {
     jest.setSystemTime(Date.parse('2027-01-08T15:00:00Z'))
     const subscribeToPackets = jest.spyOn(services.stationFeed, 'subscribeToPackets')
 
-    services.stationFeed.setError('permission-denied')
-    services.stationFeed.setError(null)
+    services.stationFeed.setErrorCode('permission-denied')
+    services.stationFeed.setErrorCode(null)
     await jest.advanceTimersByTimeAsync(2 * SECOND_MS)
 
     expect(subscribeToPackets.mock.lastCall[0].sinceAt).toBe(Date.parse('2027-01-07T15:00:02Z'))

@@ -130,7 +130,7 @@ describe('an existing subscription', () => {
 
   it('lasts while the store is unavailable', async () => {
     const { store, services } = await createSubscribedStore()
-    services.billing.setFailure('unavailable')
+    services.billing.setErrorCode('unavailable')
 
     services.appState.setValue(false)
     services.appState.setValue(true)

@@ -171,10 +171,10 @@ describe('station listeners', () => {
 describe('a failed station listener', () => {
   async function openFailingStation() {
     const app = await createLocatedStore([{ id: 'Q2DEF' }])
-    app.feed.setError('permission-denied')
+    app.feed.setErrorCode('permission-denied')
     app.store.dispatch(acquireStation('Q2DEF'))
     await waitForBatch()
-    app.feed.setError(null)
+    app.feed.setErrorCode(null)
     return app
   }
 

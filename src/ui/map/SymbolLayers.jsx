@@ -60,7 +60,7 @@ const createLabeledImageStyle = colors => ({
   textHaloColor: colors.background,
   textHaloWidth: 1.5,
   textOpacity: buildOpacity(MUTED_LABEL_OPACITY),
-  // A label is tested for collisions only against images that were placed before it, so place from south to north.
+  // A label is tested for collisions only against images that precede it, so sort from south to north.
   symbolSortKey: ['get', 'lat']
 })
 

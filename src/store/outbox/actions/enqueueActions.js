@@ -108,7 +108,7 @@ export const enqueueAck =
     return dispatch(appendItem(fields, { referenceId: null, dueAtByPath }))
   }
 
-/** Queues a beacon in place of any that is still waiting. Only the transmitted precision of its position is kept. */
+/** Queues a beacon, replacing any that is still waiting. Only the transmitted precision of its position is kept. */
 export const enqueueBeacon =
   ({ id, fixedAt, ...content }) =>
   (dispatch, getState, { timing }) => {

@@ -59,7 +59,7 @@ export function createNetwork({ random, behaviorByPeer, onRfLine }) {
     log.transmitted.push(packet)
     if (!isDelivered(packet, path)) return
     log.reachedPeer.push(packet)
-    for (const { source, payload } of peers.answerPacket(packet)) {
+    for (const { source, payload } of peers.buildResponses(packet)) {
       runLater(() => sendFromPeer(`${source}>APRS:${payload}`, path))
     }
   }
