@@ -6,6 +6,8 @@ import { createPacketQueue } from './packetQueue.js'
 
 // Two minutes at the network's design rate. As JSON, this many digests fit in the 1 MiB lease document.
 const HANDOVER_KEY_COUNT = 25_000
+// Bounds memory by shortening the window above five times the design rate. APRS-IS removes duplicates too.
+const MAX_KEY_COUNT = 32_000
 const DIGEST_LENGTH = 12
 
 function getDuplicateDigest(packet) {
@@ -23,7 +25,10 @@ function isMessageLine(line) {
  */
 export function createPacketIntake({ queueCapacity, duplicateWindowMs, logger }) {
   const queue = createPacketQueue(queueCapacity)
-  const duplicateFilter = createDuplicateFilter(duplicateWindowMs, { minKeyCount: HANDOVER_KEY_COUNT })
+  const duplicateFilter = createDuplicateFilter(duplicateWindowMs, {
+    minKeyCount: HANDOVER_KEY_COUNT,
+    maxKeyCount: MAX_KEY_COUNT
+  })
   let lineCount = 0
 
   function receiveLine(line, receivedAt) {

@@ -6,14 +6,16 @@ export function getDuplicateKey({ senderId, destination, payload }) {
 /**
  * Detects a key that repeats within `windowMs` of its last accepted occurrence.
  * Keys are evicted a generation at a time, once they are older than the window and `minKeyCount` newer ones exist.
+ * Once `maxKeyCount` newer ones exist, they are evicted at any age.
  */
-export function createDuplicateFilter(windowMs, { minKeyCount = 0 } = {}) {
+export function createDuplicateFilter(windowMs, { minKeyCount = 0, maxKeyCount = Infinity } = {}) {
   let currentGeneration = new Map()
   let previousGeneration = new Map()
   let generationStartedAt = -Infinity
 
   function evictExpiredKeys(now) {
-    if (now - generationStartedAt < windowMs || currentGeneration.size < minKeyCount) return
+    const keyCountLimit = now - generationStartedAt < windowMs ? maxKeyCount : minKeyCount
+    if (currentGeneration.size < keyCountLimit) return
     previousGeneration = currentGeneration
     currentGeneration = new Map()
     generationStartedAt = now

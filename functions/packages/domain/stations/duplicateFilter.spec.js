@@ -54,3 +54,16 @@ describe('createDuplicateFilter', () => {
     expect(filter.acceptKey('key', 50_000)).toBe(false)
   })
 })
+
+describe('a duplicate filter with a maxKeyCount of 100', () => {
+  it.each([
+    [99, 99],
+    [10_000, 200]
+  ])('accepts %i keys within its window and retains %i', (keyCount, expectedCount) => {
+    const filter = createDuplicateFilter(30_000, { maxKeyCount: 100 })
+
+    for (let index = 0; index < keyCount; index++) filter.acceptKey(`key ${index}`, 0)
+
+    expect(filter.exportEntries()).toHaveLength(expectedCount)
+  })
+})
