@@ -33,7 +33,7 @@ function sortByPriority(markers) {
   return [].concat(...groups)
 }
 
-function placeMarkers(markers, freshness) {
+function resolveCollisions(markers, freshness) {
   const symbolGrid = createCollisionGrid()
   const occupiedDotKeys = new Set()
   const features = []
@@ -58,9 +58,9 @@ function placeMarkers(markers, freshness) {
  * Returns `stations => shape` for the options `{ drawArea, selectedId, followedIds, freshness }`. The shape has a symbol
  * for each station that has room for one, and dots for the rest. Its size, and so the cost of ShapeSource serializing
  * it, depends on the screen and not on the number of stations.
- * Mapbox's collision detection cannot do this, as it would place a symbol's image, overlay and arrow separately.
+ * Mapbox's collision detection cannot do this, as it would test a symbol's image, overlay and arrow separately.
  */
 export function createStationShapeBuilder(options) {
   const getMarkers = createArrayMapper(station => createMarker(station, options))
-  return stations => placeMarkers(sortByPriority(getMarkers(stations)), options.freshness)
+  return stations => resolveCollisions(sortByPriority(getMarkers(stations)), options.freshness)
 }
