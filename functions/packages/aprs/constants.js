@@ -3,12 +3,17 @@ export const TOCALL = 'APZWDP'
 
 /** The AX.25 limit of an information field. */
 export const MAX_PAYLOAD_BYTES = 256
+/** The AX.25 limit of a path. */
+export const MAX_DIGIPEATER_COUNT = 8
 /** Measured in code points. */
 export const MAX_MESSAGE_LENGTH = 67
 /** The width of a message addressee and of an object name. */
 export const NAME_FIELD_WIDTH = 9
 export const ANALOG_CHANNEL_COUNT = 5
 export const DIGITAL_CHANNEL_COUNT = 8
+/** The identifiers of the two symbol tables. Only symbols of the alternate table can carry an overlay. */
+export const PRIMARY_TABLE = '/'
+export const ALTERNATE_TABLE = '\\'
 /** After this symbol code, the course and speed field holds the wind. */
 export const WEATHER_SYMBOL_CODE = '_'
 

@@ -6,7 +6,16 @@ export {
   normalizeStationId,
   parseStationId
 } from './callsign.js'
-export { KMH_PER_MPH, MAX_MESSAGE_LENGTH, MAX_PAYLOAD_BYTES, METERS_PER_FOOT, TOCALL } from './constants.js'
+export {
+  ALTERNATE_TABLE,
+  KMH_PER_MPH,
+  MAX_DIGIPEATER_COUNT,
+  MAX_MESSAGE_LENGTH,
+  MAX_PAYLOAD_BYTES,
+  METERS_PER_FOOT,
+  PRIMARY_TABLE,
+  TOCALL
+} from './constants.js'
 export { parsePacket } from './decode/packet.js'
 export { reducePrecision } from './encode/coordinates.js'
 export { findForbiddenCharacter } from './encode/fields.js'

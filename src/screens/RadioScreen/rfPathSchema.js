@@ -1,10 +1,9 @@
-import { normalizeStationId } from '@widepath/aprs'
+import { MAX_DIGIPEATER_COUNT, normalizeStationId } from '@widepath/aprs'
 import * as v from 'valibot'
 
 import { normalizeTypedText } from '../../ui/forms/normalizeTypedText'
 
 // The limits of an AX.25 address field.
-const MAX_DIGIPEATER_COUNT = 8
 const DIGIPEATER_PATTERN = /^[A-Z0-9]{1,6}(-([1-9]|1[0-5]))?$/
 
 const SEPARATOR_PATTERN = /[\s,;、]+/

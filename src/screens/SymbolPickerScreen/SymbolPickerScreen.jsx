@@ -1,3 +1,4 @@
+import { PRIMARY_TABLE } from '@widepath/aprs'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,9 +9,6 @@ import { searchSymbols } from './searchSymbols'
 import { useStyles } from '../../styles'
 import { EmptyState, Screen, TextField } from '../../ui'
 import { ActionFooter } from '../../ui/forms'
-
-// Only symbols of the alternate table can carry an overlay.
-const PRIMARY_TABLE = '/'
 
 export function SymbolPickerScreen({ navigation, route }) {
   const styles = useStyles(createStyles)

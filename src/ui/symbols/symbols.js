@@ -1,9 +1,9 @@
+import { ALTERNATE_TABLE } from '@widepath/aprs'
+
 import SYMBOL_DEFINITIONS from './symbolDefinitions.json'
 
 /** Key in SYMBOL_IMAGES of an arrowhead that points north. */
 export const COURSE_ARROW_IMAGE_KEY = 'courseArrow'
-
-const ALTERNATE_TABLE = '\\'
 
 // A digit or capital letter in the table position selects the alternate table and is drawn on top of the symbol.
 const OVERLAY_PATTERN = /^[0-9A-Z]$/

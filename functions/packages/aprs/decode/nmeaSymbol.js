@@ -1,7 +1,6 @@
 import { parseStationId } from '../callsign.js'
+import { ALTERNATE_TABLE, PRIMARY_TABLE } from '../constants.js'
 
-const PRIMARY_TABLE = '/'
-const ALTERNATE_TABLE = '\\'
 const DOT_SYMBOL_CODE = '/'
 const SYMBOL_CODES_BY_SSID = "/aUfbYX's><OjRkv"
 const SYMBOL_COUNT = 94

@@ -1,13 +1,12 @@
 import { Buffer } from 'buffer'
 
 import { formatStationId, parseStationId } from '../callsign.js'
-import { MAX_PAYLOAD_BYTES } from '../constants.js'
+import { MAX_DIGIPEATER_COUNT, MAX_PAYLOAD_BYTES } from '../constants.js'
 import { parseHeader } from '../decode/header.js'
 import { assertByteLength, assertMatch, assertSingleLine } from '../encode/fields.js'
 
 const CALLSIGN_BYTES = 6
 const ADDRESS_BYTES = 7
-const MAX_DIGIPEATER_COUNT = 8
 const UI_CONTROL = 0x03
 const POLL_FINAL_BIT = 0x10
 const NO_LAYER_3_PROTOCOL_ID = 0xf0

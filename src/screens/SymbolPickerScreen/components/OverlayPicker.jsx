@@ -1,3 +1,4 @@
+import { ALTERNATE_TABLE } from '@widepath/aprs'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -5,7 +6,6 @@ import { useStyles } from '../../../styles'
 import { Icon, Text, Touchable } from '../../../ui'
 
 // An overlay character takes the position of the alternate table's identifier.
-const ALTERNATE_TABLE = '\\'
 const SYMBOL_TABLES = [ALTERNATE_TABLE, ...'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789']
 
 export function OverlayPicker({ symbol, onPick }) {
